@@ -2,6 +2,7 @@ const project = (platform, testMatch) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: [testMatch],
+  transformIgnorePatterns: ['/node_modules/(?!(.*react-native|@?expo|standard-navigation))'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
 });
 

@@ -47,12 +47,12 @@ type NoOptions = Record<never, never>;
 export const quantity = <O extends NumberOptions = NoOptions>(
   label: string,
   unit: Derived<Unit>,
-  options?: O,
+  options?: O & NumberOptions,
 ): NumberField & Yields<Parsed<number, O>> => ({ kind: 'number', label, unit, ...options });
 
 export const count = <O extends NumberOptions = NoOptions>(
   label: string,
-  options?: O,
+  options?: O & NumberOptions,
 ): NumberField & Yields<Parsed<number, O>> => ({
   kind: 'number',
   label,

@@ -1,0 +1,37 @@
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { useColorScheme, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { ToolList } from '@/components/tool-list/ToolList';
+import { layout, Palette, PALETTES, useIsWide } from '@/components/ui/theme';
+import { Toast } from '@/components/ui/Toast';
+import { loadSettings } from '@/hooks/useSettings';
+
+export const unstable_settings = { anchor: 'index' };
+
+export default function RootLayout() {
+  const colors = PALETTES[useColorScheme() === 'dark' ? 'dark' : 'light'];
+  const isWide = useIsWide();
+  useEffect(() => void loadSettings(), []);
+  return (
+    <Palette value={colors}>
+      <StatusBar style="auto" />
+      <SafeAreaView style={{ flex: 1, backgroundColor: colors.ground }}>
+        <View style={{ flex: 1, flexDirection: 'row' }}>
+          {isWide && (
+            <View
+              style={{ width: '32%', minWidth: 320, borderRightWidth: 1, borderColor: colors.line }}
+            >
+              <ToolList />
+            </View>
+          )}
+          <View style={layout.fill}>
+            <Stack screenOptions={{ headerShown: false, animation: isWide ? 'none' : 'default' }} />
+          </View>
+        </View>
+        <Toast />
+      </SafeAreaView>
+    </Palette>
+  );
+}

@@ -1,0 +1,40 @@
+import type { Fields, RowsField } from '@/types/field';
+import type { Inputs } from '@/types/outcome';
+import { isBlank, resolve, rowsIn } from './resolve';
+
+/** Writes at a path such as ["supply", "0", "size"], making any rows that lead there. */
+export function setAt(
+  inputs: Inputs,
+  [name = '', index, ...rest]: string[],
+  value: unknown,
+): Inputs {
+  if (index === undefined) return { ...inputs, [name]: value };
+  const rows = rowsIn(inputs[name]);
+  rows[Number(index)] = setAt(rows[Number(index)] ?? {}, rest, value);
+  return { ...inputs, [name]: rowsIn(rows) };
+}
+
+/** Rows that ran from the removed one now run from where it did. */
+export function withoutRow(field: RowsField, rows: Inputs[], index: number) {
+  const pointers = Object.keys(field.row).filter((name) => field.row[name]?.kind === 'earlier-row');
+  const repoint = (row: Inputs, name: string) => {
+    const target = row[name];
+    if (typeof target !== 'number' || target < index) return row;
+    return { ...row, [name]: target === index ? rows[index]?.[name] : target - 1 };
+  };
+  return rows.filter((_, i) => i !== index).map((row) => pointers.reduce(repoint, row));
+}
+
+/** What was typed with defaults filled in, so that no later default changes a saved result. */
+export function withDefaults(fields: Fields, inputs: Inputs): Inputs {
+  const { answers, shown } = resolve(fields, inputs);
+  const filled = shown
+    .filter(([name]) => !isBlank(answers[name]))
+    .map(([name, field]) => [
+      name,
+      field.kind === 'rows'
+        ? rowsIn(answers[name]).map((row) => withDefaults(field.row, row))
+        : answers[name],
+    ]);
+  return { ...inputs, ...Object.fromEntries(filled) };
+}

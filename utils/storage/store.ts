@@ -1,0 +1,91 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { Inputs } from '@/types/outcome';
+import { isInputs } from '@/utils/form/resolve';
+import { exclusively } from './lock';
+
+type Stored = { projects: unknown[]; savedCalcs: unknown[]; settings: Inputs };
+type Key = keyof Stored;
+
+const EMPTY: Stored = { projects: [], savedCalcs: [], settings: {} };
+// Android cannot read back a value of about 2 MB.
+const MAX_BYTES = 1.5 * 1024 * 1024;
+// iOS deletes the old file before saving a value shorter than this.
+const MIN_LENGTH = 1025;
+
+export const UNREADABLE =
+  'Saved work could not be read. Nothing was changed. Restart the app to save again.';
+
+/** A write that was not tried, with a reason to show the user. */
+export class StorageRefusal extends Error {}
+
+let hasFailedRead = false;
+let queue: Promise<unknown> = Promise.resolve();
+
+function enqueue<T>(task: () => Promise<T>) {
+  const result = queue.then(task);
+  queue = result.catch(() => {});
+  return result;
+}
+
+// After a failed read iOS reports keys as empty, and a write to any key can make that permanent.
+async function getText(key: string) {
+  if (hasFailedRead) throw new StorageRefusal(UNREADABLE);
+  return AsyncStorage.getItem(key).catch(() => {
+    hasFailedRead = true;
+    throw new StorageRefusal(UNREADABLE);
+  });
+}
+
+function decode<K extends Key>(key: K, text: string | null): Stored[K] | undefined {
+  if (text === null) return EMPTY[key];
+  try {
+    const value: unknown = JSON.parse(text);
+    return (key === 'settings' ? isInputs(value) : Array.isArray(value))
+      ? (value as Stored[K])
+      : undefined;
+  } catch {
+    return undefined;
+  }
+}
+
+const spareKey = (key: Key, number: number) => `${key}.unreadable.${number}`;
+
+async function spareTexts(key: Key) {
+  const texts: string[] = [];
+  for (;;) {
+    const text = await getText(spareKey(key, texts.length + 1));
+    if (text === null) return texts;
+    texts.push(text);
+  }
+}
+
+/** `damaged` holds every text under this key that was ever not valid, for the user to rescue. */
+export const read = <K extends Key>(key: K) =>
+  enqueue(async () => {
+    const text = await getText(key);
+    const value = decode(key, text);
+    const damaged = await spareTexts(key);
+    return {
+      value: value ?? EMPTY[key],
+      damaged: value || text === null ? damaged : [...damaged, text],
+    };
+  });
+
+const byteLength = (text: string) => new TextEncoder().encode(text).length;
+
+/** Re-reads, changes and writes one key, so that nothing is written over data that was not read. */
+export const update = <K extends Key>(key: K, change: (stored: Stored[K]) => Stored[K]) =>
+  enqueue(() =>
+    exclusively(async () => {
+      const before = await getText(key);
+      const stored = decode(key, before);
+      if (!stored && before !== null)
+        await AsyncStorage.setItem(spareKey(key, (await spareTexts(key)).length + 1), before);
+      const value = change(stored ?? EMPTY[key]);
+      const text = JSON.stringify(value).padEnd(MIN_LENGTH);
+      if (byteLength(text) > MAX_BYTES && byteLength(text) > byteLength(before ?? ''))
+        throw new StorageRefusal('Could not save: the storage for saved calculations is full.');
+      await AsyncStorage.setItem(key, text);
+      return value;
+    }),
+  );
