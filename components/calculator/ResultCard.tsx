@@ -5,10 +5,12 @@ import type { Fields } from '@/types/field';
 import type { Handoff, Note, Solved } from '@/types/outcome';
 import { labelAt } from '@/utils/form/describe';
 import { capitalize } from '@/utils/format/words';
+import { Diagram } from '../figures/Diagram';
 import { Button } from '../ui/Button';
 import { Card, Line } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { layout } from '../ui/theme';
+import { TableExcerpt } from './TableExcerpt';
 
 export const NO_ANSWER = 'Enter valid inputs';
 export const fillOf = ({ verdict }: Solved) => (verdict ? 'cautionFill' : 'answer');
@@ -35,7 +37,7 @@ const noteLines = (notes: Note[], level: Note['level']) =>
 
 export function ResultCard({
   fields,
-  calculator: { outcome, previous },
+  calculator: { outcome, previous, edition },
   notice,
 }: {
   fields: Fields;
@@ -91,6 +93,7 @@ export function ResultCard({
         </Line>
       )}
       {noteLines(notes, 'warning')}
+      {outcome.figure && <Diagram figure={outcome.figure} />}
       {steps.map(({ label, value, citation }, index) => (
         <Line key={index} style={[layout.row, { alignItems: 'flex-start' }]}>
           <View style={layout.fill}>
@@ -99,6 +102,9 @@ export function ResultCard({
           </View>
           <Text variant="label">{value}</Text>
         </Line>
+      ))}
+      {outcome.lookups.map((lookup) => (
+        <TableExcerpt key={lookup.table} lookup={lookup} edition={edition} />
       ))}
       {noteLines(notes, 'info')}
       {handoff && (

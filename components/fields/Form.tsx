@@ -36,7 +36,7 @@ export function Form({
   moreHint,
   earlierRows = [],
 }: Props) {
-  const [isMoreOpen, setMoreOpen] = useState(false);
+  const [showsMore, setShowsMore] = useState(false);
   const { answers, shown } = resolve(fields, inputs);
   const { outcome, touched, set } = calculator;
   const errors = outcome.ok ? {} : outcome.errors;
@@ -98,14 +98,15 @@ export function Form({
     ([name, field]) =>
       !isBlank(answers[name]) && String(answers[name]) !== String(defaultOf(field, answers)),
   );
-  const showsMore = isMoreOpen || more.some(([name]) => errors[prefix + name]);
+  // An error opens the fold, which then stays open while the user mends it.
+  if (!showsMore && more.some(([name]) => errors[prefix + name])) setShowsMore(true);
   return (
     <View style={[layout.wrap, { rowGap: 12 }]}>
       {shown.filter(([, field]) => !field.more).map(renderField)}
       {more.length > 0 && (
         <Tap
           aria-expanded={showsMore}
-          onPress={() => setMoreOpen(!showsMore)}
+          onPress={() => setShowsMore(!showsMore)}
           style={[layout.target, layout.row, { width: '100%' }]}
         >
           <Text variant="strong" color="accent">

@@ -85,6 +85,15 @@ export function Rows({ field, value, path, errors, onChange, renderRow }: Props)
             onPress={() => onChange([...rows, row(rows)])}
           />
         ))}
+        {entered.length === 1 && !field.min && !!field.starters && (
+          <Button
+            look="link"
+            label="Clear"
+            aria-label={`Clear ${field.label}`}
+            style={{ marginLeft: 'auto' }}
+            onPress={() => onChange([])}
+          />
+        )}
       </View>
     </View>
   );

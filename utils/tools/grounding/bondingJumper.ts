@@ -138,7 +138,7 @@ function noteKind(kind: Kind['value'], nec: Nec, work: Worksheet) {
 export const bondingJumper = defineTool({
   moreHint: 'conduits, circuit details',
   fields: {
-    kind: choice('Jumper', KINDS, { default: 'main', wide: true }),
+    kind: choice('Jumper', KINDS, { default: 'main', wide: true, help: 'What it ties together' }),
     supply: wireRows('Supply wires', {
       min: 1,
       help: 'Service or transformer secondary',
