@@ -57,12 +57,12 @@ export type RowsOptions = Pick<FieldOptions<never>, 'help' | 'when' | 'more' | '
   max?: number;
   /** Blank rows shown before anything is entered. Defaults to `min`. */
   starters?: number;
-  /** Shown while the list is empty. */
-  emptyText?: string;
   /** Buttons that each add a ready-made row. */
   quickAdd?: readonly { label: string; row: (rows: Inputs[]) => Inputs }[];
-  /** With these, a row folds to its name and a line about it. */
+  /** Spreads the list, and its buttons, over the steps of a form. */
+  pageOf?: (row: Inputs) => string;
   nameOf?: (rows: Inputs[], index: number) => string;
+  /** With this, a row folds to its name and a line about it. */
   summaryOf?: (row: Inputs, rows: Inputs[]) => string;
 };
 

@@ -30,6 +30,8 @@ export type Answer = {
   /** The table or section that the answer rests on. */
   reference: string;
   verdict?: 'caution' | 'fails';
+  /** The parts of an answer that is a list, such as marks or the boxes that fit. */
+  listing?: { title: string; lines: Step[] };
   figure?: Figure;
   handoff?: Handoff;
 };

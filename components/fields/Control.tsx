@@ -2,7 +2,7 @@ import { Platform, Switch, View } from 'react-native';
 import type { ChoiceField, NumberField, Option, ScalarField } from '@/types/field';
 import type { Inputs } from '@/types/outcome';
 import { numberIn } from '@/utils/form/number';
-import { optionFor } from '@/utils/form/parse';
+import { optionFor } from '@/utils/form/option';
 import { derive } from '@/utils/form/resolve';
 import { UNITS } from '@/utils/format/units';
 import { Button } from '../ui/Button';

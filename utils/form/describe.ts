@@ -1,9 +1,9 @@
 import type { Field, Fields, RowsField } from '@/types/field';
 import type { Inputs } from '@/types/outcome';
-import { show } from '@/utils/format/quantity';
+import { showExactly } from '@/utils/format/quantity';
 import { capitalize } from '@/utils/format/words';
 import { numberIn } from './number';
-import { optionFor } from './parse';
+import { optionFor } from './option';
 import { derive, isBlank, resolve, rowsIn } from './resolve';
 
 export const rowName = (field: RowsField, rows: Inputs[], index: number) =>
@@ -22,12 +22,13 @@ function valueText(
   answers: Inputs,
   nameRow: (index: number) => string,
 ) {
-  if (field.kind === 'choice') return optionFor(field, raw)?.label;
+  if (field.kind === 'choice') return optionFor(field, raw)?.label ?? String(raw);
   if (field.kind === 'toggle') return raw ? 'Yes' : 'No';
   if (field.kind === 'earlier-row') return nameRow(Number(raw));
   if (field.kind !== 'number') return String(raw);
   const unit = derive(field.unit, answers);
-  return show(numberIn(raw, unit), unit);
+  const number = numberIn(raw, unit);
+  return number === undefined ? String(raw) : showExactly(number, unit);
 }
 
 /** A line for each input that applies. */

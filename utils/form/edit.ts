@@ -1,4 +1,4 @@
-import type { Fields, RowsField } from '@/types/field';
+import type { Field, Fields, RowsField } from '@/types/field';
 import type { Inputs } from '@/types/outcome';
 import { isBlank, resolve, rowsIn } from './resolve';
 
@@ -25,11 +25,17 @@ export function withoutRow(field: RowsField, rows: Inputs[], index: number) {
   return rows.filter((_, i) => i !== index).map((row) => pointers.reduce(repoint, row));
 }
 
-/** What was typed with defaults filled in, so that no later default changes a saved result. */
+const followsOthers = (field: Field) =>
+  field.kind !== 'rows' && typeof field.default === 'function';
+
+/**
+ * What was typed with defaults filled in, so that no later default changes a saved result.
+ * One worked out from other answers stays open, to follow them when they are edited.
+ */
 export function withDefaults(fields: Fields, inputs: Inputs): Inputs {
   const { answers, shown } = resolve(fields, inputs);
   const filled = shown
-    .filter(([name]) => !isBlank(answers[name]))
+    .filter(([name, field]) => !isBlank(answers[name]) && !followsOthers(field))
     .map(([name, field]) => [
       name,
       field.kind === 'rows'

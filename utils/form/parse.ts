@@ -5,6 +5,7 @@ import { plural } from '@/utils/format/words';
 import type { Input } from './fields';
 import { nameProblem } from './name';
 import { numberIn, type Reading, readNumber } from './number';
+import { optionFor } from './option';
 import { derive, isBlank, resolve, rowsIn } from './resolve';
 
 export const REQUIRED = 'Required';
@@ -26,20 +27,6 @@ export function readQuantity(field: NumberField, raw: unknown, siblings: Inputs)
   if (field.min === undefined && value <= 0) return { problem: 'Must be more than 0' };
   if (value < min) return { problem: `At least ${limit(min)}` };
   return value > max ? { problem: `At most ${limit(max)}` } : reading;
-}
-
-export function optionFor({ options }: ChoiceField, raw: unknown) {
-  if (typeof raw !== 'string' && typeof raw !== 'number') return undefined;
-  const exact = options.find(({ value }) => value === raw);
-  if (exact) return exact;
-  const [typed, number] = [String(raw).trim().toLowerCase(), numberIn(raw, 'plain')];
-  const squeezed = (label: string) => label.toLowerCase().replace(/\s/g, '');
-  return options.find(
-    ({ value, label }) =>
-      value === number ||
-      String(value).toLowerCase() === typed ||
-      squeezed(label) === squeezed(typed),
-  );
 }
 
 function readChoice(field: ChoiceField, raw: unknown, siblings: Inputs): Read {
@@ -103,8 +90,6 @@ export function parse<F extends Fields>(fields: F, inputs: Inputs) {
         const read = readScalar(field, raw, answers, rowIndex);
         if ('problem' in read) errors[path] = read.problem;
         else values[name] = read.value;
-        // Later fields judge by the option itself, however it was spelled.
-        if (field.kind === 'choice') answers[name] = values[name];
       }
     }
     return values;

@@ -1,5 +1,6 @@
 import type { Derived, Field, Fields, RowsField } from '@/types/field';
 import type { Inputs } from '@/types/outcome';
+import { optionFor } from './option';
 
 export const isInputs = (raw: unknown): raw is Inputs =>
   typeof raw === 'object' && raw !== null && !Array.isArray(raw);
@@ -33,6 +34,10 @@ export type Resolved = {
   shown: [string, Field][];
 };
 
+/** Other fields judge by the option itself, however it was spelled. */
+const settled = (field: Field, raw: unknown) =>
+  field.kind === 'choice' ? (optionFor(field, raw)?.value ?? raw) : raw;
+
 /** The form, the parser and the shared text all start here, so they agree on what applies. */
 export function resolve(fields: Fields, inputs: Inputs): Resolved {
   const entries = Object.entries(fields);
@@ -40,11 +45,11 @@ export function resolve(fields: Fields, inputs: Inputs): Resolved {
   // Fixed defaults go in first, so that a field may depend on one declared after it.
   for (const [name, field] of entries) {
     const fixed = 'default' in field && typeof field.default !== 'function';
-    answers[name] = inputs[name] ?? (fixed ? field.default : undefined);
+    answers[name] = settled(field, inputs[name]) ?? (fixed ? field.default : undefined);
   }
   const shown = entries.filter(([name, field]) => {
     const applies = field.when?.(answers) ?? true;
-    answers[name] = (applies ? inputs[name] : undefined) ?? defaultOf(field, answers);
+    answers[name] = (applies ? answers[name] : undefined) ?? defaultOf(field, answers);
     return applies;
   });
   return { answers, shown };

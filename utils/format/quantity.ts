@@ -11,7 +11,7 @@ export function formatNumber(n: number, decimals: number, { fixed = false, down 
   const scale = 10 ** decimals;
   const rounded = (down ? roundDown : roundHalfUp)(n * scale) / scale;
   const [whole = '', fraction = ''] = rounded.toFixed(decimals).split('.');
-  const kept = fixed ? fraction : fraction.replace(/0+$/, '');
+  const kept = fixed ? fraction : fraction.replace(/^(\d*?)0*$/, '$1');
   return whole.replace(/\B(?=(\d{3})+$)/g, ',') + (kept && `.${kept}`);
 }
 
@@ -38,3 +38,13 @@ export function show(n: number | null | undefined, unit: Unit, display = DEFAULT
       : formatNumber(n, decimals, { fixed, down: roundsDown });
   return withUnit(text, unit);
 }
+
+/** An input as it was given, so that a reader can repeat the calculation. */
+export const showExactly = (n: number, unit: Unit) =>
+  withUnit(
+    unit === 'inches' && Number.isInteger(n * 64) ? formatFraction(n, 64) : formatNumber(n, 6),
+    unit,
+  );
+
+/** A factor as a whole percent: "80%". */
+export const showShare = (share: number) => show(share * 100, 'percent');

@@ -2,7 +2,7 @@ import type { Option } from '@/types/field';
 import type { Inputs } from '@/types/outcome';
 import type { Nec } from '@/utils/code/editions';
 import { ALL_SIZES, isKcmil, isSmaller, type WireSize } from '@/utils/code/wire';
-import { labelled, named } from '@/utils/form/fields';
+import { choice, count, labelled, named } from '@/utils/form/fields';
 import { METAL_SYMBOLS, sizeName } from '@/utils/format/wire';
 
 export const METALS = labelled(METAL_SYMBOLS);
@@ -29,3 +29,15 @@ export const notBuildingWire = (metalField: string) => (size: WireSize, siblings
 
 export const parallelMinimum = (nec: Nec) =>
   `Wires in parallel must be 1/0 or larger (${nec.cite.parallel})`;
+
+export const materialField = choice('Wire metal', METALS, {
+  default: 'cu',
+  help: 'Al includes copper-clad',
+});
+
+export const setsField = count('Wires per phase', {
+  default: 1,
+  max: 20,
+  more: true,
+  help: 'Parallel sets',
+});

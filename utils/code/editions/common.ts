@@ -130,6 +130,7 @@ export const COMMON_SECTIONS = {
   coverMeasured: 'Table 300.5, Note 1',
   coverShallower: 'Table 300.5, Note 4',
   coverHighVoltage: '300.50',
+  derating: '310.15(B)',
   cabinetSideWall: '312.6(B)(1)',
   cabinetOppositeWall: '312.6(B)(2)',
   boxVolume: '314.16(A)',

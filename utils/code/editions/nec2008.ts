@@ -1,5 +1,7 @@
+import type { CoverRow } from '../cover';
 import ambientCorrection from '../tables/ambient-correction.2008.json';
 import ampacity from '../tables/ampacity.2008.json';
+import coverDepth from '../tables/cover-depth.2008.json';
 import egc from '../tables/egc.2008.json';
 import { cited, COMMON_SECTIONS, commonTables } from './common';
 import type { Rules } from './rules';
@@ -20,6 +22,7 @@ export const nec2008 = {
     ...commonTables('2008'),
     ambientCorrection: cited('2008', ambientCorrection),
     ampacity: cited('2008', ampacity),
+    coverDepth: cited<'2008', CoverRow>('2008', coverDepth),
     egc: cited('2008', egc),
   },
   cite: {

@@ -1,5 +1,7 @@
+import type { CoverRow } from '../cover';
 import ambientCorrection from '../tables/ambient-correction.2014.json';
 import ampacity from '../tables/ampacity.2014.json';
+import coverDepth from '../tables/cover-depth.2014.json';
 import egc from '../tables/egc.2014.json';
 import { cited, COMMON_SECTIONS, commonTables } from './common';
 import type { Rules } from './rules';
@@ -20,6 +22,7 @@ export const nec2014 = {
     ...commonTables('2014'),
     ambientCorrection: cited('2014', ambientCorrection),
     ampacity: cited('2014', ampacity),
+    coverDepth: cited<'2014', CoverRow>('2014', coverDepth),
     egc: cited('2014', egc),
   },
   cite: {
