@@ -4,9 +4,12 @@ module.exports = {
   testDir: '__tests__/e2e',
   outputDir: '.cache/e2e',
   fullyParallel: true,
+  timeout: 60_000,
+  workers: '75%',
   reporter: 'list',
   webServer: { command: 'npx sirv dist --single --quiet --host 127.0.0.1 --port 4719', port: 4719 },
   use: {
+    actionTimeout: 10_000,
     baseURL: 'http://127.0.0.1:4719',
     launchOptions: { executablePath: findBrowser(), args: ['--disable-background-networking'] },
   },

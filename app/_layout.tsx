@@ -3,34 +3,45 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { useColorScheme, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { ToolList } from '@/components/tool-list/ToolList';
+import { preloadScreens } from '@/components/laterScreen';
+import { ToolPane } from '@/components/tool-list/ToolList';
+import { BrokenScreen } from '@/components/ui/BrokenScreen';
 import { layout, Palette, PALETTES, useIsWide } from '@/components/ui/theme';
 import { Toast } from '@/components/ui/Toast';
 import { loadSettings } from '@/hooks/useSettings';
 
-export const unstable_settings = { anchor: 'index' };
+export const unstable_settings = { anchor: 'index', screenErrorBoundary: BrokenScreen };
 
 export default function RootLayout() {
   const colors = PALETTES[useColorScheme() === 'dark' ? 'dark' : 'light'];
   const isWide = useIsWide();
-  useEffect(() => void loadSettings(), []);
+  useEffect(() => {
+    void loadSettings();
+    preloadScreens();
+  }, []);
   return (
     <Palette value={colors}>
       <StatusBar style="auto" />
       <SafeAreaView style={{ flex: 1, backgroundColor: colors.ground }}>
-        <View style={{ flex: 1, flexDirection: 'row' }}>
+        <View role="main" style={{ flex: 1, flexDirection: 'row' }}>
           {isWide && (
             <View
               style={{ width: '32%', minWidth: 320, borderRightWidth: 1, borderColor: colors.line }}
             >
-              <ToolList />
+              <ToolPane />
             </View>
           )}
           <View style={layout.fill}>
-            <Stack screenOptions={{ headerShown: false, animation: isWide ? 'none' : 'default' }} />
+            <Stack
+              screenOptions={{
+                headerShown: false,
+                animation: isWide ? 'none' : 'default',
+                contentStyle: { backgroundColor: colors.ground },
+              }}
+            />
           </View>
+          <Toast />
         </View>
-        <Toast />
       </SafeAreaView>
     </Palette>
   );

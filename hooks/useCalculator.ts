@@ -1,62 +1,103 @@
-import isEqual from 'lodash.isequal';
-import { useMemo } from 'react';
-import { create } from 'zustand';
-import type { Inputs } from '@/types/outcome';
+import { createContext, use } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+import type { Fields } from '@/types/field';
+import type { Errors, Inputs } from '@/types/outcome';
 import type { SavedCalc } from '@/types/saved';
+import { certain } from '@/utils/arithmetic';
 import { calculate } from '@/utils/calculate';
 import { type Edition, isEdition } from '@/utils/code/editions/years';
-import { setAt } from '@/utils/form/edit';
-import { setDefaultEdition, useSettings } from './useSettings';
+import { seededFrom, setAt, valueAt } from '@/utils/form/edit';
+import { isInputs, resolve, type Resolved } from '@/utils/form/resolve';
+import type { Settings } from '@/utils/storage/settings';
+import type { ToolDef } from '@/utils/tools/catalog';
+import type { Tool } from '@/utils/tools/define';
+import { type Draft, setDraft, useDrafts } from './useDrafts';
+import { setDefaultEdition } from './useSettings';
 import { showToast } from './useToast';
 
-/** `edition` is set only on a reopened calculation; `editedUnder` is the edition at the last edit. */
-type Draft = { inputs: Inputs; touched: string[]; edition?: Edition; editedUnder?: Edition };
+export type Opened = { def: ToolDef; tool: Tool; draftKey: string; saved?: SavedCalc };
 
-const useDrafts = create<Record<string, Draft>>(() => ({}));
+const NO_ERRORS: Errors = {};
+const outside = (path: string) => (other: string) => !`${other}.`.startsWith(`${path}.`);
 
-export const startDraft = (key: string, inputs: Inputs) =>
-  useDrafts.setState({ [key]: { inputs, touched: [] } });
-
-/** Each tool, and each reopened calculation, has its own draft, so opening one discards no other. */
-export function useCalculator(toolId: string, key: string, saved?: SavedCalc) {
-  const defaultEdition = useSettings((settings) => settings.defaultEdition);
-  const start = useMemo((): Draft => {
-    const edition = isEdition(saved?.codeEdition) ? saved.codeEdition : undefined;
-    return { inputs: saved?.inputs ?? {}, touched: [], edition, editedUnder: edition };
-  }, [saved]);
-  const draft = useDrafts((drafts) => drafts[key]) ?? start;
-  const { inputs, editedUnder } = draft;
-  const edition = draft.edition ?? defaultEdition;
-  const outcome = useMemo(() => calculate(toolId, edition, inputs), [toolId, edition, inputs]);
-  const change = (patch: (draft: Draft) => Partial<Draft>) =>
-    useDrafts.setState(({ [key]: current = start }) => ({
-      [key]: { ...current, ...patch(current) },
-    }));
-
-  const isAsSaved = saved?.codeEdition === edition && isEqual(saved.inputs, inputs);
+function viewOf(draft: Draft, { def, tool }: Opened, settings: Settings) {
+  const inputs = tool.adopt?.(draft.inputs) ?? draft.inputs;
+  const edition = draft.edition ?? settings.defaultEdition;
+  const solve = (under: Edition) => calculate(def.id, under, inputs, settings);
+  const outcome = solve(edition);
+  const { editedUnder = edition } = draft;
+  const groups = new Map<string, Resolved>();
   return {
+    draft,
     inputs,
     edition,
     outcome,
-    isAsSaved,
-    touched: draft.touched,
+    errors: outcome.ok ? NO_ERRORS : outcome.errors,
     previous:
-      editedUnder && editedUnder !== edition
-        ? { edition: editedUnder, outcome: calculate(toolId, editedUnder, inputs) }
-        : undefined,
-    setEdition: (next: Edition) =>
-      saved ? change(() => ({ edition: next })) : setDefaultEdition(next),
-    set: (path: string, value: unknown) =>
-      change((current) => ({
-        inputs: setAt(current.inputs, path.split('.'), value),
-        touched: [...new Set([...current.touched, path])],
-        editedUnder: edition,
-      })),
-    reset() {
-      change(() => start);
-      showToast('Form reset', () => change(() => draft));
+      editedUnder === edition ? undefined : { edition: editedUnder, outcome: solve(editedUnder) },
+    /** The answers of the form, or of the row whose paths start with `prefix`. */
+    group(fields: Fields, prefix: string) {
+      if (!groups.has(prefix)) {
+        const own = valueAt(inputs, prefix.split('.').slice(0, -1));
+        groups.set(prefix, resolve(fields, isInputs(own) ? own : {}));
+      }
+      return certain(groups.get(prefix));
     },
   };
 }
 
-export type Calculator = ReturnType<typeof useCalculator>;
+export type View = ReturnType<typeof viewOf>;
+
+/** One open tool: what follows from its draft, and the ways to change that. */
+export function openCalculator(opened: Opened, settings: Settings) {
+  const { tool, draftKey, saved } = opened;
+  const savedEdition = isEdition(saved?.codeEdition) ? saved.codeEdition : undefined;
+  const start: Draft = {
+    inputs: saved?.inputs ?? seededFrom(settings, tool.fields),
+    touched: [],
+    edition: savedEdition,
+    editedUnder: savedEdition,
+  };
+
+  let last: View | undefined;
+  function read(drafts = useDrafts.getState()) {
+    const draft = drafts[draftKey] ?? start;
+    if (last?.draft !== draft) last = viewOf(draft, opened, settings);
+    return last;
+  }
+  const amend = (changes: Partial<Draft>) => setDraft(draftKey, { ...read().draft, ...changes });
+  const touchedOutside = (path: string) => read().draft.touched.filter(outside(path));
+
+  return {
+    ...opened,
+    read,
+    /** `carried` holds other top-level answers that change with this one. */
+    set(path: string, value: unknown, carried?: Inputs) {
+      const { inputs, edition } = read();
+      amend({
+        inputs: setAt({ ...inputs, ...carried }, path.split('.'), value),
+        touched: [...touchedOutside(path), path],
+        editedUnder: edition,
+      });
+    },
+    /** Folding a row leaves its list touched, so that a row around that stays open. */
+    setRowOpen: (path: string, isOpen: boolean) =>
+      amend({ touched: [...touchedOutside(path), isOpen ? path : path.replace(/\.\d+$/, '')] }),
+    setEdition: (edition: Edition) =>
+      read().draft.edition ? amend({ edition }) : setDefaultEdition(edition),
+    offerUndo(message: string) {
+      const before = useDrafts.getState()[draftKey];
+      showToast(message, () => setDraft(draftKey, before));
+    },
+    reset: () => setDraft(draftKey, undefined),
+  };
+}
+
+export const CalculatorContext = createContext<ReturnType<typeof openCalculator> | null>(null);
+export const useCalculator = () => certain(use(CalculatorContext));
+
+/** Re-renders its caller only when what it selects changes, so a key touches little of the screen. */
+export function useView<T>(select: (view: View) => T) {
+  const { read } = useCalculator();
+  return useDrafts(useShallow((drafts) => select(read(drafts))));
+}

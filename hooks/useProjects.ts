@@ -1,28 +1,21 @@
 import { useEffect } from 'react';
 import { create } from 'zustand';
-import type { Project, SavedCalc } from '@/types/saved';
 import { onOutsideChange } from '@/utils/storage/lock';
-import { calcsIn, projectsIn, upsert } from '@/utils/storage/records';
-import { read, update } from '@/utils/storage/store';
+import { readProjects } from '@/utils/storage/projects';
+import type { Filed } from '@/utils/storage/records';
+import { showSaveFailure } from './useToast';
 
 type State = {
   status: 'loading' | 'ready' | 'unreadable';
-  projects: Project[];
-  calcs: SavedCalc[];
+  projects: Filed[];
   damaged: string[];
 };
 
-const useStore = create<State>(() => ({ status: 'loading', projects: [], calcs: [], damaged: [] }));
+const useStore = create<State>(() => ({ status: 'loading', projects: [], damaged: [] }));
 
 const load = () =>
-  Promise.all([read('projects'), read('savedCalcs')]).then(
-    ([projects, calcs]) =>
-      useStore.setState({
-        status: 'ready',
-        projects: projectsIn(projects.value),
-        calcs: calcsIn(calcs.value),
-        damaged: [...projects.damaged, ...calcs.damaged],
-      }),
+  readProjects().then(
+    (stored) => useStore.setState({ status: 'ready', ...stored }),
     () => useStore.setState({ status: 'unreadable' }),
   );
 onOutsideChange(load);
@@ -36,13 +29,15 @@ export function useProjects() {
   return state;
 }
 
-/** The project goes first, so that a kill between the writes never leaves the calculation homeless. */
-export async function saveCalc(
-  { id, name }: Pick<Project, 'id' | 'name'>,
-  calc: Omit<SavedCalc, 'projectId' | 'createdAt' | 'updatedAt'>,
-) {
-  const projects = await update('projects', (stored) => upsert(stored, { id, name }));
-  const record = { ...calc, projectId: id };
-  const calcs = await update('savedCalcs', (stored) => upsert(stored, record));
-  useStore.setState({ projects: projectsIn(projects), calcs: calcsIn(calcs) });
+/** Waits for a write, shows what is stored now, and says whether the write was made. */
+export async function commit(write: Promise<unknown>) {
+  const isWritten = await write.then(
+    () => true,
+    (error) => {
+      showSaveFailure(error);
+      return false;
+    },
+  );
+  await load();
+  return isWritten;
 }

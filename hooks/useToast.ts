@@ -4,7 +4,11 @@ import { StorageRefusal } from '@/utils/storage/store';
 
 type Toast = { message: string; undo?: () => void };
 
-export const useToast = create<{ toast?: Toast }>(() => ({}));
+/** A sheet covers the screen's toast, so while one is open it shows the toast itself. */
+export const useToast = create<{ toast?: Toast; openSheets: number }>(() => ({ openSheets: 0 }));
+export const countSheet = (by: 1 | -1) =>
+  useToast.setState(({ openSheets }) => ({ openSheets: openSheets + by }));
+
 export const showToast = (message: string, undo?: () => void) =>
   useToast.setState({ toast: { message, undo } });
 export const hideToast = () => useToast.setState({ toast: undefined });

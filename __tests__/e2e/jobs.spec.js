@@ -1,4 +1,5 @@
 const { expect, test } = require('@playwright/test');
+const { picture } = require('./drive');
 
 const GEC = /^Grounding electrode/;
 const EGC = /^Equipment grounding/;
@@ -65,5 +66,5 @@ for (const [job, [actions, answer]] of Object.entries(JOBS))
     const headline = page.getByTestId('result-headline').last();
     await expect(headline).toContainText(answer);
     await headline.evaluate((element) => element.scrollIntoView());
-    await page.screenshot({ path: `.cache/screens/${job}-${info.project.name}.png` });
+    await picture(page, info, `job-${job}`);
   });

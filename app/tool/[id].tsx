@@ -1,11 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
-import { OpenSaved, OpenTool } from '@/components/calculator/OpenTool';
+import { laterScreen } from '@/components/laterScreen';
 
-export default function ToolRoute() {
-  const { id, calc, draft } = useLocalSearchParams<{ id: string; calc?: string; draft?: string }>();
-  return calc ? (
-    <OpenSaved id={calc} />
-  ) : (
-    <OpenTool id={id} draftKey={draft === `linked-${id}` ? draft : id} />
-  );
-}
+export default laterScreen('tool');

@@ -1,144 +1,115 @@
-import { useRef, useState } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { useCalculator } from '@/hooks/useCalculator';
-import { share } from '@/hooks/useToast';
-import type { SavedCalc } from '@/types/saved';
-import { describeInputs } from '@/utils/form/describe';
-import { withDefaults } from '@/utils/form/edit';
-import { summaryText } from '@/utils/format/summary';
-import { joined } from '@/utils/format/words';
-import type { ToolDef } from '@/utils/tools/catalog';
-import type { Tool } from '@/utils/tools/define';
+import { useCallback, useMemo, useRef, useState } from 'react';
+import {
+  Keyboard,
+  ScrollView,
+  type ScrollViewProps,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { CalculatorContext, openCalculator, type Opened } from '@/hooks/useCalculator';
+import { useIsKeypadUp } from '@/hooks/useKeypad';
+import { useSettings } from '@/hooks/useSettings';
 import { Form } from '../fields/Form';
-import { SaveSheet } from '../projects/SaveSheet';
-import { Button, Tap } from '../ui/Button';
-import { Line } from '../ui/Card';
-import { EditionChip } from '../ui/EditionChip';
+import { BendDisplay } from '../settings/BendDisplay';
 import { Screen } from '../ui/Screen';
-import { Text } from '../ui/Text';
 import { layout, useIsWide } from '../ui/theme';
-import { fillOf, NO_ANSWER, ResultCard } from './ResultCard';
+import { Actions } from './Actions';
+import { CalculatorEdition, ModeSelector, Tips } from './extras';
+import { AnswerBar } from './Headline';
+import { ResultCard } from './ResultCard';
 
-const HEADLINE_HEIGHT = 90;
+/** How far down the card its answer ends. */
+const ANSWER_DEPTH = 76;
 const SIDE_BY_SIDE_WIDTH = 1100;
+
+/** Follows the card's scroller, setting state only when the answer enters or leaves the view. */
+function useAnswerInView() {
+  const measures = useRef({ top: 0, height: 0, cardTop: 0 });
+  const [isHidden, setHidden] = useState(false);
+  function measured(changes: Partial<typeof measures.current>) {
+    const { top, height, cardTop } = Object.assign(measures.current, changes);
+    const depth = cardTop + ANSWER_DEPTH - top;
+    setHidden(height > 0 && (depth > height || depth < ANSWER_DEPTH / 2));
+  }
+  const scrollProps: ScrollViewProps = {
+    scrollEventThrottle: 100,
+    onLayout: ({ nativeEvent }) => measured({ height: nativeEvent.layout.height }),
+    onScroll: ({ nativeEvent }) => measured({ top: nativeEvent.contentOffset.y }),
+  };
+  return { isHidden, scrollProps, measured, cardTop: () => measures.current.cardTop };
+}
 
 export function CalculatorScreen({
   def,
   tool,
   draftKey,
   saved,
-}: {
-  def: ToolDef;
-  tool: Tool;
-  draftKey: string;
-  saved?: SavedCalc;
-}) {
-  const calculator = useCalculator(def.id, draftKey, saved);
-  const { inputs, outcome, edition, isAsSaved } = calculator;
+  isLinked,
+}: Opened & { isLinked?: boolean }) {
+  const settings = useSettings();
+  const calculator = useMemo(
+    () => openCalculator({ def, tool, draftKey, saved }, settings),
+    [def, tool, draftKey, saved, settings],
+  );
   const isWide = useIsWide();
   const isSideBySide = useWindowDimensions().width >= SIDE_BY_SIDE_WIDTH;
-  const [isSaving, setSaving] = useState(false);
+  const isKeypadUp = useIsKeypadUp();
   const scroller = useRef<ScrollView>(null);
-  const [view, setView] = useState({ top: 0, height: 0, cardTop: 0 });
-  const measured = (patch: Partial<typeof view>) => setView((old) => ({ ...old, ...patch }));
-  const isAnswerHidden =
-    !isSideBySide &&
-    view.height > 0 &&
-    (view.cardTop + HEADLINE_HEIGHT > view.top + view.height ||
-      view.cardTop + HEADLINE_HEIGHT / 2 < view.top);
+  const toTop = useCallback(() => scroller.current?.scrollTo({ y: 0, animated: false }), []);
+  const answer = useAnswerInView();
+  const result = (
+    <>
+      <ResultCard />
+      <Tips />
+    </>
+  );
 
-  const disagrees = isAsSaved && outcome.ok && outcome.headline !== saved?.resultSummary;
-  const notice =
-    saved &&
-    joined([
-      !isAsSaved && `Changed since it was saved as: ${saved.resultSummary}.`,
-      disagrees && `This answer differs from the one saved: ${saved.resultSummary}.`,
-    ]);
-  const card = <ResultCard fields={tool.fields} calculator={calculator} notice={notice} />;
-  const action = { flexGrow: isWide ? 0 : 1, minWidth: isWide ? 128 : 80 };
   return (
-    <Screen
-      title={saved?.name ?? def.title}
-      hasBack={!isWide || draftKey !== def.id}
-      action={
-        (!isWide || saved) && <EditionChip edition={edition} onChange={calculator.setEdition} />
-      }
-    >
-      <View style={{ flex: 1, flexDirection: 'row' }}>
-        <ScrollView
-          ref={scroller}
-          style={layout.fill}
-          contentContainerStyle={layout.page}
-          keyboardShouldPersistTaps="handled"
-          scrollEventThrottle={100}
-          onLayout={({ nativeEvent }) => measured({ height: nativeEvent.layout.height })}
-          onScroll={({ nativeEvent }) => measured({ top: nativeEvent.contentOffset.y })}
-        >
-          <View onLayout={({ nativeEvent }) => measured({ cardTop: nativeEvent.layout.height })}>
-            <Form
-              fields={tool.fields}
-              inputs={inputs}
-              calculator={calculator}
-              moreHint={tool.moreHint}
-            />
-          </View>
-          {!isSideBySide && card}
-        </ScrollView>
-        {isSideBySide && (
-          <ScrollView tabIndex={0} style={layout.fill} contentContainerStyle={layout.page}>
-            {card}
-          </ScrollView>
-        )}
-      </View>
-      {isAnswerHidden && (
-        <Tap onPress={() => scroller.current?.scrollTo({ y: view.cardTop })}>
-          <Line
-            fill={outcome.ok ? fillOf(outcome) : 'well'}
-            style={{ minHeight: 48, justifyContent: 'center' }}
+    <CalculatorContext value={calculator}>
+      <Screen
+        title={saved?.name ?? def.title}
+        hasBack={!isWide || !!saved || isLinked}
+        action={<CalculatorEdition isBesideList={isWide} />}
+      >
+        <View style={{ flex: 1, flexDirection: 'row' }}>
+          <ScrollView
+            ref={scroller}
+            style={layout.fill}
+            contentContainerStyle={layout.page}
+            keyboardShouldPersistTaps="handled"
+            {...answer.scrollProps}
           >
-            <Text variant="strong" color={outcome.ok ? 'onAnswer' : 'ink'} numberOfLines={2}>
-              {outcome.ok ? outcome.headline : NO_ANSWER}
-            </Text>
-          </Line>
-        </Tap>
-      )}
-      <Line fill="surface" style={[layout.row, { justifyContent: 'flex-end' }]}>
-        <Button label="Reset" style={action} onPress={calculator.reset} />
-        <Button
-          label="Share"
-          style={action}
-          disabled={!outcome.ok}
-          onPress={() =>
-            outcome.ok &&
-            share(
-              summaryText(
-                joined([saved?.name, def.title], ': '),
-                edition,
-                describeInputs(tool.fields, inputs),
-                outcome,
-              ),
-            )
-          }
-        />
-        <Button
-          label="Save"
-          look="primary"
-          style={action}
-          disabled={!outcome.ok}
-          onPress={() => setSaving(true)}
-        />
-      </Line>
-      {isSaving && outcome.ok && (
-        <SaveSheet
-          onClose={() => setSaving(false)}
-          calc={{
-            toolId: def.id,
-            codeEdition: edition,
-            inputs: withDefaults(tool.fields, inputs),
-            resultSummary: outcome.headline,
-          }}
-        />
-      )}
-    </Screen>
+            <View
+              style={layout.stack}
+              onLayout={({ nativeEvent }) =>
+                answer.measured({ cardTop: nativeEvent.layout.height })
+              }
+            >
+              <ModeSelector />
+              <Form onTurnPage={toTop} />
+              {tool.showsFractions && <BendDisplay />}
+            </View>
+            {!isSideBySide && result}
+          </ScrollView>
+          {isSideBySide && (
+            <ScrollView tabIndex={0} style={layout.fill} contentContainerStyle={layout.page}>
+              {result}
+            </ScrollView>
+          )}
+        </View>
+        {(isKeypadUp || (answer.isHidden && !isSideBySide)) && (
+          <AnswerBar
+            onPress={() => {
+              Keyboard.dismiss();
+              if (!isSideBySide) scroller.current?.scrollTo({ y: answer.cardTop() });
+            }}
+          />
+        )}
+        {/* Hidden, not removed: the save sheet lives here, and raises the keypad itself. */}
+        <View style={isKeypadUp && { height: 0, overflow: 'hidden' }}>
+          <Actions />
+        </View>
+      </Screen>
+    </CalculatorContext>
   );
 }

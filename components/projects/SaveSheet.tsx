@@ -1,97 +1,83 @@
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import { View } from 'react-native';
-import { saveCalc, useProjects } from '@/hooks/useProjects';
-import { showSaveFailure, showToast } from '@/hooks/useToast';
+import { create } from 'zustand';
+import { commit, useProjects } from '@/hooks/useProjects';
+import { showToast } from '@/hooks/useToast';
 import type { SavedCalc } from '@/types/saved';
 import { nameProblem } from '@/utils/form/name';
+import { type NewCalc, saveCalc } from '@/utils/storage/projects';
 import { Button } from '../ui/Button';
-import { Input } from '../ui/Input';
+import { Labelled } from '../ui/Labelled';
 import { Picker } from '../ui/Picker';
 import { Sheet } from '../ui/Sheet';
-import { Text } from '../ui/Text';
+import { NameField } from './NameField';
 
-function NameField({
-  label,
-  value,
-  onChange,
-  isChecked,
-}: {
-  label: string;
-  value: string;
-  onChange: (name: string) => void;
-  isChecked: boolean;
-}) {
-  const problem = isChecked ? nameProblem(value) : undefined;
-  return (
-    <View style={{ gap: 4 }}>
-      <Text variant="label">{label}</Text>
-      <Input aria-label={label} value={value} onChangeText={onChange} isInvalid={!!problem} />
-      {problem && (
-        <Text role="alert" variant="small" color="danger">
-          {problem}
-        </Text>
-      )}
-    </View>
-  );
-}
+export type Unsaved = Omit<NewCalc, 'id' | 'name'>;
 
-export function SaveSheet({
-  calc,
-  onClose,
-}: {
-  calc: Pick<SavedCalc, 'toolId' | 'codeEdition' | 'inputs' | 'resultSummary'>;
+type Props = {
+  calc: Unsaved;
+  saved?: SavedCalc;
+  onSaved: (calcId: string) => void;
   onClose: () => void;
-}) {
-  const { projects } = useProjects();
-  // Kept across retries and double taps, so that each makes one record.
-  const [ids] = useState(() => ({ calc: randomUUID(), project: randomUUID() }));
-  const [name, setName] = useState('');
-  const [projectName, setProjectName] = useState('');
-  const [projectId, setProjectId] = useState(ids.project);
-  const [isChecked, setChecked] = useState(false);
-  const chosen = projects.find(({ id }) => id === projectId);
+};
 
-  function save() {
+/** One job's calculations are saved one after another, so the next starts in the same project. */
+const useLastProject = create<{ id?: string }>(() => ({}));
+
+export function SaveSheet({ calc, saved, onSaved, onClose }: Props) {
+  const { projects, status } = useProjects();
+  // Kept across retries and double taps, so that each makes one record.
+  const [newIds] = useState(() => ({ calc: randomUUID(), project: randomUUID() }));
+  const [name, setName] = useState(saved?.name ?? '');
+  const [projectName, setProjectName] = useState('');
+  const [projectId, setProjectId] = useState(saved?.projectId ?? useLastProject.getState().id);
+  const [isChecked, setChecked] = useState(false);
+  // A failed save may have made the new project, which stays "New project" for the retry.
+  const others = projects.filter(({ id }) => id !== newIds.project);
+  const chosen = others.find(({ id }) => id === projectId);
+
+  async function save(id: string) {
     setChecked(true);
-    const project = chosen ??
-      projects.find((each) => each.name === projectName.trim()) ?? {
-        id: ids.project,
-        name: projectName.trim(),
-      };
-    if (nameProblem(name) || (!chosen && nameProblem(project.name))) return;
-    saveCalc(project, { ...calc, id: ids.calc, name: name.trim() }).then(() => {
-      onClose();
-      showToast(`Saved to ${project.name}`);
-    }, showSaveFailure);
+    const typed = { id: newIds.project, name: projectName.trim() };
+    if (nameProblem(name) || (!chosen && nameProblem(typed.name))) return;
+    const project = chosen ?? others.find((each) => each.name === typed.name) ?? typed;
+    if (!(await commit(saveCalc(project, { ...calc, id, name: name.trim() })))) return;
+    useLastProject.setState({ id: project.id });
+    onSaved(id);
+    showToast(`Saved to ${project.name}`);
   }
 
+  const saveMain = () => save(saved?.id ?? newIds.calc);
+  const common = { isChecked, onSubmitEditing: saveMain };
   return (
-    <Sheet title="Save calculation" onClose={onClose}>
-      <NameField label="Name" value={name} onChange={setName} isChecked={isChecked} />
-      <Text variant="label">Project</Text>
-      <Picker
-        label="Project"
-        value={projectId}
-        onChange={setProjectId}
-        isBlank={false}
-        shown={chosen?.name ?? 'New project'}
-        options={[
-          { value: ids.project, label: 'New project' },
-          ...projects
-            .filter(({ id }) => id !== ids.project)
-            .map(({ id, name }) => ({ value: id, label: name })),
-        ]}
-      />
+    <Sheet title="Save calculation" holdsText onClose={onClose}>
+      <NameField label="Name" value={name} onChangeText={setName} autoFocus={!saved} {...common} />
+      <Labelled label="Project">
+        <Picker
+          label="Project"
+          value={chosen?.id ?? newIds.project}
+          onChange={setProjectId}
+          options={[
+            { value: newIds.project, label: 'New project' },
+            ...others.map(({ id, name }) => ({ value: id, label: name })),
+          ]}
+        />
+      </Labelled>
       {!chosen && (
         <NameField
           label="New project name"
           value={projectName}
-          onChange={setProjectName}
-          isChecked={isChecked}
+          onChangeText={setProjectName}
+          {...common}
         />
       )}
-      <Button look="primary" label="Save to project" onPress={save} />
+      <Button
+        look="primary"
+        label={saved ? 'Update' : 'Save to project'}
+        disabled={status === 'loading'}
+        onPress={saveMain}
+      />
+      {saved && <Button label="Save as a copy" onPress={() => save(newIds.calc)} />}
     </Sheet>
   );
 }

@@ -1,8 +1,15 @@
 import { router, usePathname } from 'expo-router';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Tap } from '../ui/Button';
-import { Text } from '../ui/Text';
-import { layout, useColors } from '../ui/theme';
+import { Screen } from '../ui/Screen';
+import { TabBar } from '../ui/TabBar';
+import { useColors, useIsWide } from '../ui/theme';
+
+const TABS = [
+  { value: '/', label: 'Tools' },
+  { value: '/projects', label: 'Projects' },
+  { value: '/settings', label: 'Settings' },
+];
 
 /** Opens a screen directly above Home, so that the stack never piles up. */
 export function openFromHome(path: string) {
@@ -11,27 +18,23 @@ export function openFromHome(path: string) {
 }
 
 export function Tabs() {
-  const { surface, accent, line } = useColors();
-  const current = usePathname().startsWith('/projects') ? '/projects' : '/';
+  const { surface } = useColors();
+  const pathname = usePathname();
+  const current = TABS.findLast(({ value }) => pathname.startsWith(value))?.value ?? '/';
   return (
-    <View role="tablist" style={{ flexDirection: 'row', backgroundColor: surface }}>
-      {Object.entries({ '/': 'Tools', '/projects': 'Projects' }).map(([path, label]) => (
-        <Tap
-          key={path}
-          role="tab"
-          aria-selected={path === current}
-          onPress={() => openFromHome(path)}
-          style={[
-            layout.target,
-            layout.fill,
-            { minHeight: 56, borderTopWidth: 3, borderColor: path === current ? accent : line },
-          ]}
-        >
-          <Text variant="strong" color={path === current ? 'accent' : 'muted'}>
-            {label}
-          </Text>
-        </Tap>
-      ))}
+    <View style={{ backgroundColor: surface }}>
+      <TabBar label="Sections" edge="Top" tabs={TABS} current={current} onChange={openFromHome} />
     </View>
+  );
+}
+
+/** A screen that a tab leads to. Beside the tool list, the list has the tabs. */
+export function TabScreen({ title, children }: { title: string; children: ReactNode }) {
+  const isWide = useIsWide();
+  return (
+    <Screen title={title}>
+      {children}
+      {!isWide && <Tabs />}
+    </Screen>
   );
 }

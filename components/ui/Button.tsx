@@ -29,6 +29,8 @@ const LOOKS = {
   outline: { fill: 'surface', ink: 'ink' },
   key: { fill: 'well', ink: 'ink' },
   link: { ink: 'accent' },
+  danger: { fill: 'failFill', ink: 'onAnswer' },
+  dangerLink: { ink: 'danger' },
 } as const;
 
 export function Button({
@@ -50,7 +52,7 @@ export function Button({
       ]}
       {...props}
     >
-      <Text variant="strong" color={ink}>
+      <Text variant="strong" color={ink} style={layout.centered}>
         {label}
       </Text>
     </Tap>

@@ -1,20 +1,21 @@
-import { View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Tap, type TapProps } from './Button';
 import { Text } from './Text';
 import { type Color, layout, useColors } from './theme';
 
-export function Card(props: ViewProps) {
+const styles = StyleSheet.create({
+  card: { borderWidth: 1, borderRadius: 12, overflow: 'hidden' },
+  line: { borderTopWidth: 1, marginTop: -1 },
+  listRow: { minHeight: 58 },
+  aside: { maxWidth: '35%' },
+});
+
+export function Card({ style, ...props }: ViewProps) {
   const { surface, line } = useColors();
   return (
     <View
       {...props}
-      style={{
-        backgroundColor: surface,
-        borderColor: line,
-        borderWidth: 1,
-        borderRadius: 12,
-        overflow: 'hidden',
-      }}
+      style={[styles.card, { backgroundColor: surface, borderColor: line }, style]}
     />
   );
 }
@@ -27,9 +28,8 @@ export function Line({ fill, style, ...props }: ViewProps & { fill?: Color }) {
       {...props}
       style={[
         layout.cell,
+        styles.line,
         {
-          borderTopWidth: 1,
-          marginTop: -1,
           borderColor: colors.line,
           backgroundColor: fill && colors[fill],
         },
@@ -45,15 +45,19 @@ export function ListRow({
   aside,
   isCurrent,
   ...props
-}: TapProps & { title: string; subtitle: string; aside?: string; isCurrent?: boolean }) {
+}: TapProps & { title: string; subtitle?: string; aside?: string; isCurrent?: boolean }) {
   return (
-    <Tap {...props}>
-      <Line fill={isCurrent ? 'tint' : undefined} style={[layout.row, { minHeight: 58 }]}>
+    <Tap aria-current={isCurrent || undefined} {...props}>
+      <Line fill={isCurrent ? 'tint' : undefined} style={[layout.row, styles.listRow]}>
         <View style={layout.fill}>
           <Text variant="strong">{title}</Text>
-          <Text variant="small">{subtitle}</Text>
+          {!!subtitle && <Text variant="small">{subtitle}</Text>}
         </View>
-        <Text variant="small">{aside}</Text>
+        {!!aside && (
+          <Text variant="small" style={styles.aside}>
+            {aside}
+          </Text>
+        )}
       </Line>
     </Tap>
   );

@@ -1,6 +1,12 @@
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { Text } from './Text';
-import { layout, useColors } from './theme';
+import { font, layout, textRoom, useColors } from './theme';
+
+const styles = StyleSheet.create({
+  frame: { justifyContent: 'center' },
+  input: { width: '100%', paddingHorizontal: 14, paddingVertical: 6, fontSize: font(18) },
+  unit: { position: 'absolute', right: 14, pointerEvents: 'none' },
+});
 
 export function Input({
   unit,
@@ -8,29 +14,25 @@ export function Input({
   style,
   ...props
 }: TextInputProps & { unit?: string; isInvalid?: boolean }) {
-  const colors = useColors();
+  const { ink, muted, surface, danger, border } = useColors();
   return (
-    <View style={{ justifyContent: 'center' }}>
+    <View style={styles.frame}>
       <TextInput
         autoCorrect={false}
-        placeholderTextColor={colors.muted}
+        autoComplete="off"
+        placeholderTextColor={muted}
         aria-invalid={isInvalid}
         {...props}
         style={[
           layout.control,
-          {
-            width: '100%',
-            paddingHorizontal: 14,
-            fontSize: 18,
-            color: colors.ink,
-            backgroundColor: colors.surface,
-            borderColor: isInvalid ? colors.danger : colors.border,
-          },
+          styles.input,
+          { color: ink, backgroundColor: surface, borderColor: isInvalid ? danger : border },
+          !!unit && { paddingRight: textRoom(18 + 8 * unit.length) },
           style,
         ]}
       />
       {!!unit && (
-        <Text color="muted" style={{ position: 'absolute', right: 14, pointerEvents: 'none' }}>
+        <Text color="muted" style={styles.unit}>
           {unit}
         </Text>
       )}

@@ -53,9 +53,9 @@ export function Segmented<T extends OptionValue>({
           role="radio"
           aria-checked={i === index}
           onPress={() => onChange(option.value)}
-          style={[layout.target, layout.fill]}
+          style={[layout.target, layout.fill, { minWidth: 0, padding: 3 }]}
         >
-          <Text variant="label" color={i === index ? 'surface' : 'ink'}>
+          <Text variant="label" color={i === index ? 'surface' : 'ink'} style={layout.centered}>
             {option.label}
           </Text>
         </Tap>

@@ -1,13 +1,13 @@
 import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
-import { type Color, useColors } from './theme';
+import { type Color, font, useColors } from './theme';
 
 const styles = StyleSheet.create({
-  answer: { fontSize: 32, fontWeight: '700' },
-  title: { fontSize: 19, fontWeight: '700' },
-  strong: { fontSize: 16, fontWeight: '600' },
-  label: { fontSize: 15, fontWeight: '600' },
-  body: { fontSize: 15 },
-  small: { fontSize: 13 },
+  answer: { fontSize: font(32), fontWeight: '700' },
+  title: { fontSize: font(19), fontWeight: '700' },
+  strong: { fontSize: font(16), fontWeight: '600' },
+  label: { fontSize: font(15), fontWeight: '600' },
+  body: { fontSize: font(15) },
+  small: { fontSize: font(13) },
 });
 
 export function Text({

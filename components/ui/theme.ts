@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { PixelRatio, Platform, StyleSheet, useWindowDimensions } from 'react-native';
 
 const light = {
   ground: '#F4F3EF',
@@ -13,6 +13,7 @@ const light = {
   tint: '#E0F0E6',
   answer: '#0B6B3A',
   cautionFill: '#8A4B00',
+  failFill: '#A3231B',
   onAnswer: '#FFFFFF',
   warning: '#FFF1D6',
   danger: '#B3261E',
@@ -42,11 +43,20 @@ export const Palette = createContext(light);
 export const useColors = () => use(Palette);
 export const useIsWide = () => useWindowDimensions().width >= 768;
 
+/** A font size. Phones scale points by the user's text size; a browser scales only rems. */
+export const font = (points: number) =>
+  Platform.OS === 'web' ? (`${points / 16}rem` as unknown as number) : points;
+
+/** A width that must hold text, so it grows with it. */
+export const textRoom = (points: number) => font(points * PixelRatio.getFontScale());
+
 export const TARGET = 48;
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  centered: { textAlign: 'center', maxWidth: '100%' },
+  column: { width: '100%', maxWidth: 720 },
   stack: { gap: 12 },
   page: { padding: 16, paddingTop: 4, gap: 12 },
   cell: { paddingHorizontal: 14, paddingVertical: 8 },

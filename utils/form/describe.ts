@@ -1,6 +1,6 @@
 import type { Field, Fields, RowsField } from '@/types/field';
 import type { Inputs } from '@/types/outcome';
-import { showExactly } from '@/utils/format/quantity';
+import { NO_VALUE, showExactly } from '@/utils/format/quantity';
 import { capitalize } from '@/utils/format/words';
 import { numberIn } from './number';
 import { optionFor } from './option';
@@ -9,11 +9,16 @@ import { derive, isBlank, resolve, rowsIn } from './resolve';
 export const rowName = (field: RowsField, rows: Inputs[], index: number) =>
   field.nameOf?.(rows, index) ?? `${capitalize(field.noun)} ${index + 1}`;
 
-/** The words for an error's path: "Supply wires, row 2, Wire size". */
-export function labelAt(fields: Fields, [name = '', index, ...rest]: string[]): string {
+/** The words for an error's path: "Wire 2, Wire size". */
+export function labelAt(
+  fields: Fields,
+  inputs: Inputs,
+  [name = '', index, ...rest]: string[],
+): string {
   const field = fields[name];
   if (field?.kind !== 'rows' || index === undefined) return field?.label ?? capitalize(name);
-  return `${field.label}, row ${Number(index) + 1}, ${labelAt(field.row, rest)}`;
+  const [rows, at] = [rowsIn(inputs[name]), Number(index)];
+  return `${rowName(field, rows, at)}, ${labelAt(field.row, rows[at] ?? {}, rest)}`;
 }
 
 function valueText(
@@ -31,23 +36,37 @@ function valueText(
   return number === undefined ? String(raw) : showExactly(number, unit);
 }
 
-/** A line for each input that applies. */
+/** A line for each input that applies. A list within a row gets lines of its own. */
 export function describeInputs(
   fields: Fields,
   inputs: Inputs,
   nameRow: (index: number) => string = String,
-): string[] {
+): { own: string[]; listed: string[] } {
   const { answers, shown } = resolve(fields, inputs);
-  return shown
-    .filter(([name]) => !isBlank(answers[name]))
-    .flatMap(([name, field]) => {
-      if (field.kind !== 'rows')
-        return `${field.label}: ${valueText(field, answers[name], answers, nameRow)}`;
+  const [own, listed]: [string[], string[]] = [[], []];
+  for (const [name, field] of shown) {
+    if (field.kind === 'rows') {
       const rows = rowsIn(answers[name]);
       const nameOf = (index: number) => rowName(field, rows, index);
-      return rows.map(
-        (row, i) =>
-          `${field.label}, ${nameOf(i)}: ${describeInputs(field.row, row, nameOf).join('; ')}`,
-      );
-    });
+      for (const [index, row] of rows.entries()) {
+        const lines = describeInputs(field.row, row, nameOf);
+        const where = `${field.label}, ${nameOf(index)}`;
+        listed.push(
+          `${where}: ${lines.own.join('; ')}`,
+          ...lines.listed.map((line) => `${where}, ${line}`),
+        );
+      }
+    } else if (!isBlank(answers[name]))
+      own.push(`${field.label}: ${valueText(field, answers[name], answers, nameRow)}`);
+    else if (field.blankLabel) own.push(`${field.label}: ${field.blankLabel}`);
+  }
+  return { own, listed };
 }
+
+/** For inputs whose fields this version does not know: each under its stored name. */
+export const describeUnknown = (value: unknown, path: string[] = []): string[] =>
+  typeof value === 'object' && value !== null
+    ? Object.entries(value).flatMap(([key, item]) =>
+        describeUnknown(item, [...path, Array.isArray(value) ? `${Number(key) + 1}` : key]),
+      )
+    : [`${path.join(' ')}: ${isBlank(value) ? NO_VALUE : String(value)}`];

@@ -1,6 +1,6 @@
 import type { Field, Fields, RowsField } from '@/types/field';
 import type { Inputs } from '@/types/outcome';
-import { isBlank, resolve, rowsIn } from './resolve';
+import { isBlank, isInputs, resolve, rowsIn } from './resolve';
 
 /** Writes at a path such as ["supply", "0", "size"], making any rows that lead there. */
 export function setAt(
@@ -44,3 +44,17 @@ export function withDefaults(fields: Fields, inputs: Inputs): Inputs {
     ]);
   return { ...inputs, ...Object.fromEntries(filled) };
 }
+
+export const valueAt = (inputs: Inputs, path: string[]) =>
+  path.reduce<unknown>(
+    (at, key) => (Array.isArray(at) ? at[Number(key)] : isInputs(at) ? at[key] : undefined),
+    inputs,
+  );
+
+/** What a new form takes from the settings. They become inputs, so no later setting changes a result. */
+export const seededFrom = (settings: Inputs, fields: Fields): Inputs =>
+  Object.fromEntries(
+    Object.entries(fields).flatMap(([name, field]) =>
+      field.kind !== 'rows' && field.setting ? [[name, settings[field.setting]]] : [],
+    ),
+  );

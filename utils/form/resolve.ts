@@ -12,7 +12,7 @@ export const isBlank = (raw: unknown) =>
 
 const EMPTY_ROW: Inputs = {};
 export const rowsIn = (raw: unknown): Inputs[] =>
-  Array.isArray(raw) ? Array.from(raw, (row) => (isInputs(row) ? row : EMPTY_ROW)) : [];
+  Array.isArray(raw) ? [...raw].map((row) => (isInputs(row) ? row : EMPTY_ROW)) : [];
 
 export const derive = <T extends string | number | boolean | undefined>(
   setting: Derived<T>,
@@ -26,6 +26,13 @@ export const defaultOf = (field: Field, siblings: Inputs) =>
 
 /** The blank rows that a list shows before anything is entered. */
 export const starterCount = (field: RowsField) => field.starters ?? field.min ?? 0;
+
+/** A list's rows as the form shows them, with its blank starters. */
+export function rowsShown(field: RowsField, raw: unknown) {
+  const rows = rowsIn(raw);
+  while (rows.length < starterCount(field)) rows.push(EMPTY_ROW);
+  return rows;
+}
 
 export type Resolved = {
   /** Each field's answer: what was typed, else its default. */

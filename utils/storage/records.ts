@@ -12,27 +12,57 @@ const savedCalc = v.object({
   projectId: v.string(),
   toolId: v.string(),
   codeEdition: v.string(),
-  inputs: v.record(v.string(), v.unknown()),
+  inputs: v.custom(isInputs),
   resultSummary: v.string(),
 });
 
-export const projectsIn = (records: unknown[]): Project[] =>
-  records.filter((record) => v.is(project, record));
-export const calcsIn = (records: unknown[]): SavedCalc[] =>
-  records.filter((record) => v.is(savedCalc, record));
-
-/** Adds the record or updates the one with its id. Unknown records and fields pass through. */
-export function upsert(records: unknown[], record: Omit<Project, 'createdAt' | 'updatedAt'>) {
-  const now = new Date().toISOString();
-  const old = records.filter(isInputs).find(({ id }) => id === record.id);
-  const next = { createdAt: now, ...old, ...record, updatedAt: now };
-  return old ? records.map((each) => (each === old ? next : each)) : [...records, next];
+/** Checks each record once: a save passes thousands through unchanged. */
+function checker<T>(schema: v.GenericSchema) {
+  const passed = new WeakSet<object>();
+  return (record: unknown): record is T => {
+    if (!isInputs(record)) return false;
+    if (!passed.has(record) && v.is(schema, record)) passed.add(record);
+    return passed.has(record);
+  };
 }
 
-/** The projects, plus a stand-in for any that is missing but still has calculations. */
-export function withOrphans(projects: Project[], calcs: SavedCalc[]) {
-  const byId = new Map(projects.map((each) => [each.id, each]));
-  for (const { projectId: id, createdAt, updatedAt } of calcs)
-    if (!byId.has(id)) byId.set(id, { id, name: 'Recovered calculations', createdAt, updatedAt });
-  return [...byId.values()];
+export const isProject = checker<Project>(project);
+export const isCalc = checker<SavedCalc>(savedCalc);
+
+const now = () => new Date().toISOString();
+
+/** Changes the record with this id. Unknown records and fields pass through. */
+export const amend = (records: unknown[], id: string, changes: object) =>
+  records.map((each) =>
+    isInputs(each) && each.id === id ? { ...each, ...changes, updatedAt: now() } : each,
+  );
+
+/** Adds the record, or makes `changes` to the one with its id. */
+export const upsert = <T extends { id: string }>(
+  records: unknown[],
+  record: T,
+  changes: Partial<T> = record,
+) =>
+  records.some((each) => isInputs(each) && each.id === record.id)
+    ? amend(records, record.id, changes)
+    : [...records, { ...record, createdAt: now(), updatedAt: now() }];
+
+export type Filed = Project & { calcs: SavedCalc[] };
+
+export const newestFirst = <T extends Project>(records: T[]) =>
+  records
+    .map((record) => ({ record, time: Date.parse(record.updatedAt) }))
+    .sort((a, b) => b.time - a.time)
+    .map(({ record }) => record);
+
+/** Each project with its calculations, plus a stand-in for any that is missing but has some. */
+export function fileByProject(projects: Project[], calcs: SavedCalc[]) {
+  const byId = new Map<string, Filed>(projects.map((each) => [each.id, { ...each, calcs: [] }]));
+  for (const calc of calcs) {
+    const { projectId: id, createdAt, updatedAt } = calc;
+    const filed = byId.get(id);
+    if (filed) filed.calcs.push(calc);
+    else byId.set(id, { id, name: 'Recovered calculations', createdAt, updatedAt, calcs: [calc] });
+  }
+  return newestFirst([...byId.values()]);
 }

@@ -3,7 +3,7 @@ import type { Inputs } from '@/types/outcome';
 import { isInputs } from '@/utils/form/resolve';
 import { exclusively } from './lock';
 
-type Stored = { projects: unknown[]; savedCalcs: unknown[]; settings: Inputs };
+export type Stored = { projects: unknown[]; savedCalcs: unknown[]; settings: Inputs };
 type Key = keyof Stored;
 
 const EMPTY: Stored = { projects: [], savedCalcs: [], settings: {} };
@@ -14,8 +14,9 @@ const MIN_LENGTH = 1025;
 
 export const UNREADABLE =
   'Saved work could not be read. Nothing was changed. Restart the app to save again.';
+const FULL = 'Could not save: storage is full. Share and delete an old project to make room.';
 
-/** A write that was not tried, with a reason to show the user. */
+/** A write that was not made, with a reason to show the user. */
 export class StorageRefusal extends Error {}
 
 let hasFailedRead = false;
@@ -36,10 +37,20 @@ async function getText(key: string) {
   });
 }
 
+const setText = (key: string, text: string) =>
+  AsyncStorage.setItem(key, text).catch((error: Error) => {
+    throw error.name === 'QuotaExceededError' ? new StorageRefusal(FULL) : error;
+  });
+
+// Every write re-reads its key, which is nearly always as it was left: thousands of records.
+const lastSeen = new Map<Key, { text: string; value: unknown }>();
+
 function decode<K extends Key>(key: K, text: string | null): Stored[K] | undefined {
   if (text === null) return EMPTY[key];
   try {
-    const value: unknown = JSON.parse(text);
+    const seen = lastSeen.get(key);
+    const value: unknown = seen?.text === text ? seen.value : JSON.parse(text);
+    lastSeen.set(key, { text, value });
     return (key === 'settings' ? isInputs(value) : Array.isArray(value))
       ? (value as Stored[K])
       : undefined;
@@ -67,25 +78,35 @@ export const read = <K extends Key>(key: K) =>
     const damaged = await spareTexts(key);
     return {
       value: value ?? EMPTY[key],
-      damaged: value || text === null ? damaged : [...damaged, text],
+      damaged: value || text === null ? damaged : [...new Set([...damaged, text])],
     };
   });
 
 const byteLength = (text: string) => new TextEncoder().encode(text).length;
 
-/** Re-reads, changes and writes one key, so that nothing is written over data that was not read. */
-export const update = <K extends Key>(key: K, change: (stored: Stored[K]) => Stored[K]) =>
-  enqueue(() =>
-    exclusively(async () => {
-      const before = await getText(key);
-      const stored = decode(key, before);
-      if (!stored && before !== null)
-        await AsyncStorage.setItem(spareKey(key, (await spareTexts(key)).length + 1), before);
-      const value = change(stored ?? EMPTY[key]);
-      const text = JSON.stringify(value).padEnd(MIN_LENGTH);
-      if (byteLength(text) > MAX_BYTES && byteLength(text) > byteLength(before ?? ''))
-        throw new StorageRefusal('Could not save: the storage for saved calculations is full.');
-      await AsyncStorage.setItem(key, text);
-      return value;
-    }),
-  );
+function growsPastLimit(before: string, after: string) {
+  const bytes = byteLength(after);
+  return bytes > MAX_BYTES && bytes > byteLength(before);
+}
+
+async function update<K extends Key>(key: K, change: (stored: Stored[K]) => Stored[K]) {
+  const before = await getText(key);
+  const stored = decode(key, before);
+  if (!stored && before !== null) {
+    const spares = await spareTexts(key);
+    await setText(spareKey(key, spares.length + 1), before);
+  }
+  const value = change(stored ?? EMPTY[key]);
+  const text = JSON.stringify(value).padEnd(MIN_LENGTH);
+  if (growsPastLimit(before ?? '', text)) throw new StorageRefusal(FULL);
+  await setText(key, text);
+  lastSeen.set(key, { text, value });
+  return value;
+}
+
+/**
+ * Runs writes with no other tab's between them. `update` re-reads, changes and writes one key, so
+ * nothing is written over data that was not read.
+ */
+export const transact = <T>(task: (write: typeof update) => Promise<T>) =>
+  enqueue(() => exclusively(() => task(update)));

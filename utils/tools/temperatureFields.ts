@@ -2,14 +2,14 @@ import type { Inputs } from '@/types/outcome';
 import type { TempUnit } from '@/types/settings';
 import { choice, labelled, quantity } from '@/utils/form/fields';
 import { numberIn } from '@/utils/form/number';
-import { convertedTo } from '@/utils/format/temperature';
+import { convertedTo, USUAL_AMBIENT } from '@/utils/format/temperature';
 
 const unitOf = ({ tempUnit }: Inputs): TempUnit => (tempUnit === 'F' ? 'F' : 'C');
 
 export const TEMP_UNITS = labelled({ C: '°C', F: '°F' });
 
 export const ambientField = quantity('Ambient', unitOf, {
-  default: (siblings) => (unitOf(siblings) === 'F' ? 86 : 30),
+  default: (siblings) => USUAL_AMBIENT[unitOf(siblings)],
   min: -60,
   setting: 'ambientDefault',
   help: 'The air around the run',

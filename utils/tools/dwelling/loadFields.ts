@@ -26,7 +26,7 @@ const loadRow = (kinds: LoadKind[]) => ({
     'Kind',
     kinds.map((value) => ({ value, ...LOAD_KINDS[value] })),
   ),
-  name: text('Name'),
+  name: text('Load name'),
   volts: choice(
     'Volts',
     named([120, 240], (volts) => `${volts} V`),

@@ -1,0 +1,3 @@
+import { laterScreen } from '@/components/laterScreen';
+
+export default laterScreen('settings');

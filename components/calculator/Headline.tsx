@@ -1,0 +1,76 @@
+import { memo, useEffect } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { useCalculator, useView, type View as DraftView } from '@/hooks/useCalculator';
+import { labelAt } from '@/utils/form/describe';
+import { capitalize } from '@/utils/format/words';
+import { Tap } from '../ui/Button';
+import { Line } from '../ui/Card';
+import { Text } from '../ui/Text';
+
+const NO_ANSWER = 'Enter valid inputs';
+const FILLS = { caution: 'cautionFill', fails: 'failFill' } as const;
+const MOST_PROBLEMS = 6;
+
+const styles = StyleSheet.create({
+  head: { paddingVertical: 12, gap: 4 },
+  bar: { minHeight: 48, justifyContent: 'center' },
+});
+
+const lookOf = ({ outcome }: DraftView) =>
+  outcome.ok
+    ? ({
+        fill: outcome.verdict ? FILLS[outcome.verdict] : 'answer',
+        ink: 'onAnswer',
+        headline: outcome.headline,
+      } as const)
+    : ({ fill: 'well', ink: 'ink', headline: NO_ANSWER } as const);
+
+/** The top of the result card: the answer, or what is still needed for one. */
+export const Headline = memo(function Headline() {
+  const { def, tool } = useCalculator();
+  const { fill, ink, headline, answer, detail, why } = useView((view) => {
+    const { outcome, inputs, errors } = view;
+    if (outcome.ok)
+      return { ...lookOf(view), answer: outcome.answer, detail: outcome.detail, why: outcome.why };
+    const problems = Object.entries(errors)
+      .slice(0, MOST_PROBLEMS)
+      .map(([path, message]) => `${labelAt(tool.fields, inputs, path.split('.'))}: ${message}`);
+    return { ...lookOf(view), answer: undefined, detail: undefined, why: problems.join('\n') };
+  });
+  useEffect(() => {
+    // iOS has no live regions.
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(headline);
+  }, [headline]);
+  return (
+    <Line fill={fill} style={styles.head}>
+      <Text variant="small" color={ink}>
+        {def.title}
+      </Text>
+      <View testID="result-headline" aria-live="polite">
+        <Text variant={answer ? 'answer' : 'title'} color={ink}>
+          {answer ?? headline}
+        </Text>
+        {!!detail && (
+          <Text variant="strong" color={ink}>
+            {capitalize(detail)}
+          </Text>
+        )}
+      </View>
+      <Text color={ink}>{why}</Text>
+    </Line>
+  );
+});
+
+/** Carries the headline while the card is out of view. */
+export function AnswerBar({ onPress }: { onPress: () => void }) {
+  const { fill, ink, headline } = useView(lookOf);
+  return (
+    <Tap testID="answer-bar" onPress={onPress}>
+      <Line fill={fill} style={styles.bar}>
+        <Text variant="strong" color={ink} numberOfLines={2}>
+          {headline}
+        </Text>
+      </Line>
+    </Tap>
+  );
+}

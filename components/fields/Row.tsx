@@ -1,0 +1,99 @@
+import { type ComponentType, memo, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useCalculator, useView, type View as DraftView } from '@/hooks/useCalculator';
+import type { Fields, Option, RowsField } from '@/types/field';
+import { rowName } from '@/utils/form/describe';
+import { withoutRow } from '@/utils/form/edit';
+import { rowsShown } from '@/utils/form/resolve';
+import { Button, Tap } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Text } from '../ui/Text';
+import { layout } from '../ui/theme';
+import type { Place } from './Field';
+
+export type ListProps = Place & {
+  field: RowsField;
+  page?: string;
+  /** Draws one row's fields, which may hold a list in turn. */
+  Group: ComponentType<{ fields: Fields; prefix: string; earlierRows?: Option[] }>;
+};
+
+const styles = StyleSheet.create({
+  header: { paddingLeft: 12 },
+  names: { flex: 1, paddingVertical: 6 },
+  body: { padding: 12, paddingTop: 0 },
+});
+
+export const rowsAt = (view: DraftView, { fields, prefix, name, field }: ListProps) =>
+  rowsShown(field, view.group(fields, prefix).answers[name]);
+
+export function RowFields({ index, ...list }: ListProps & { index: number }) {
+  const { field, prefix, name, Group } = list;
+  const pointsBack = Object.values(field.row).some(({ kind }) => kind === 'earlier-row');
+  const names = useView((view) => {
+    const rows = pointsBack ? rowsAt(view, list) : [];
+    return rows.slice(0, index).map((_, earlier) => rowName(field, rows, earlier));
+  });
+  const earlierRows = useMemo(() => names.map((label, value) => ({ value, label })), [names]);
+  return (
+    <Group fields={field.row} prefix={`${prefix}${name}.${index}.`} earlierRows={earlierRows} />
+  );
+}
+
+/** One row of a list, in a card. One with a summary folds down to it. */
+export const Row = memo(function Row({ index, ...list }: ListProps & { index: number }) {
+  const { field, page } = list;
+  const { read, set, setRowOpen, offerUndo } = useCalculator();
+  const listPath = list.prefix + list.name;
+  const path = `${listPath}.${index}`;
+  const { name, summary, isOpen, isHere } = useView((view) => {
+    const rows = rowsAt(view, list);
+    const row = rows[index] ?? {};
+    const isWithin = (other: string) => `${other}.`.startsWith(`${path}.`);
+    const isHere = !page || (field.pageOf?.(row) ?? page) === page;
+    return {
+      isHere,
+      name: rowName(field, rows, index),
+      summary: isHere ? field.summaryOf?.(row, rows) : undefined,
+      isOpen:
+        !field.summaryOf ||
+        view.draft.touched.some(isWithin) ||
+        Object.keys(view.errors).some(isWithin),
+    };
+  });
+  if (!isHere) return null;
+
+  function remove() {
+    offerUndo(`Removed ${name}`);
+    set(listPath, withoutRow(field, rowsAt(read(), list), index));
+  }
+  return (
+    <Card>
+      <View style={[layout.row, styles.header]}>
+        <View style={styles.names}>
+          <Text variant="strong">{name}</Text>
+          {!!summary && <Text variant="small">{summary}</Text>}
+        </View>
+        {field.summaryOf && (
+          <Button
+            look="link"
+            label={isOpen ? 'Done' : 'Edit'}
+            aria-label={`${isOpen ? 'Done with' : 'Edit'} ${name}`}
+            aria-expanded={isOpen}
+            onPress={() => setRowOpen(path, !isOpen)}
+          />
+        )}
+        <Tap aria-label={`Remove ${name}`} style={layout.target} onPress={remove}>
+          <Text variant="title" color="muted">
+            ×
+          </Text>
+        </Tap>
+      </View>
+      {isOpen && (
+        <View style={styles.body}>
+          <RowFields {...list} index={index} />
+        </View>
+      )}
+    </Card>
+  );
+});

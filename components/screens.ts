@@ -1,0 +1,14 @@
+import { ToolScreen } from './calculator/ToolScreen';
+import { ProjectScreen } from './projects/ProjectScreen';
+import { ProjectsScreen } from './projects/ProjectsScreen';
+import { ReferenceScreen } from './reference/ReferenceScreen';
+import { SettingsScreen } from './settings/SettingsScreen';
+
+// Behind functions, so that inline requires run only the screen that is opened.
+export const SCREENS = {
+  tool: () => ToolScreen,
+  project: () => ProjectScreen,
+  projects: () => ProjectsScreen,
+  reference: () => ReferenceScreen,
+  settings: () => SettingsScreen,
+};
