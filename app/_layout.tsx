@@ -6,11 +6,13 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { preloadScreens } from '@/components/laterScreen';
 import { ToolPane } from '@/components/tool-list/ToolList';
 import { BrokenScreen } from '@/components/ui/BrokenScreen';
-import { layout, Palette, PALETTES, useIsWide } from '@/components/ui/theme';
+import { PALETTES } from '@/components/ui/palettes';
+import { layout, Palette, useIsWide } from '@/components/ui/theme';
 import { Toast } from '@/components/ui/Toast';
 import { loadSettings } from '@/hooks/useSettings';
 
-export const unstable_settings = { anchor: 'index', screenErrorBoundary: BrokenScreen };
+// No anchor: matching one loads a collator at every start. Back goes Home by itself instead.
+export const unstable_settings = { screenErrorBoundary: BrokenScreen };
 
 export default function RootLayout() {
   const colors = PALETTES[useColorScheme() === 'dark' ? 'dark' : 'light'];

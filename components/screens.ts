@@ -1,4 +1,5 @@
 import { ToolScreen } from './calculator/ToolScreen';
+import { rehearse } from './calculator/rehearse';
 import { ProjectScreen } from './projects/ProjectScreen';
 import { ProjectsScreen } from './projects/ProjectsScreen';
 import { ReferenceScreen } from './reference/ReferenceScreen';
@@ -12,3 +13,5 @@ export const SCREENS = {
   reference: () => ReferenceScreen,
   settings: () => SettingsScreen,
 };
+
+export const warmUp = () => rehearse();

@@ -6,7 +6,7 @@ export type Derived<T> = T | ((siblings: Inputs) => T);
 
 export type FieldOptions<T> = {
   /** One short line under the control. */
-  help?: string;
+  help?: Derived<string>;
   default?: Derived<T>;
   optional?: Derived<boolean>;
   /** What an optional field means when left blank, such as "Auto". */
@@ -50,7 +50,8 @@ export type ChoiceOptions<T> = FieldOptions<T> & {
   rejects?: (value: T, siblings: Inputs) => string | undefined;
 };
 
-export type RowsOptions = Pick<FieldOptions<never>, 'help' | 'when' | 'more' | 'page'> & {
+export type RowsOptions = Pick<FieldOptions<never>, 'when' | 'more' | 'page'> & {
+  help?: string;
   /** What one row is called: "wire". */
   noun: string;
   min?: number;

@@ -19,5 +19,8 @@ export function calculate(
 
   const typed = isInputs(inputs) ? inputs : {};
   const outcome = tool.run(typed, NEC[edition], { ...DEFAULT_DISPLAY, ...display });
-  return outcome.ok ? { ...outcome, reference: `${outcome.reference}, ${edition}` } : outcome;
+  // Geometry and Ohm's law have no section number, and no edition.
+  return outcome.ok && /\d/.test(outcome.reference)
+    ? { ...outcome, reference: `${outcome.reference}, ${edition}` }
+    : outcome;
 }

@@ -6,14 +6,15 @@ import type { ControlProps } from './controlProps';
 import { NumberControl } from './NumberControl';
 
 type Props = Omit<ControlProps<ScalarField>, 'isInvalid'> & {
+  help?: string;
   error?: string;
   earlierRows?: Option[];
 };
 
 /** One field with its label, as its kind calls for. */
-export function Control({ field, error, earlierRows = [], ...rest }: Props) {
+export function Control({ field, help, error, earlierRows = [], ...rest }: Props) {
   const { value, onChange, testID } = rest;
-  const caption = { label: field.label, help: field.help, error };
+  const caption = { label: field.label, help, error };
   if (field.kind === 'toggle')
     return <Toggle {...caption} isOn={value === true} onChange={onChange} testID={testID} />;
 

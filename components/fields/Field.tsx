@@ -22,6 +22,7 @@ export const Field = memo(function Field({ fields, prefix, name, field, earlierR
     return {
       value: answers[name],
       error: errorToShow(view, path, answers[name]),
+      help: derive(field.help, answers),
       unit: field.kind === 'number' ? derive(field.unit, answers) : 'plain',
       isOptional: derive(field.optional, answers) ?? false,
     };

@@ -12,6 +12,15 @@ export const Form = memo(function Form({ onTurnPage }: { onTurnPage: () => void 
   const { fields, moreHint } = useCalculator().tool;
   const pages = pagesOf(fields);
   const [page, setPage] = useState(pages[0]);
+  // The step follows the row being edited, which a change of kind can move to another.
+  const edited = useView(({ inputs, draft }) =>
+    pageAt(fields, inputs, draft.touched.at(-1)?.split('.') ?? []),
+  );
+  const [followed, setFollowed] = useState(edited);
+  if (edited !== followed) {
+    setFollowed(edited);
+    if (edited) setPage(edited);
+  }
   const unfinished = useView(({ errors, inputs }) =>
     pages.filter((each) =>
       Object.keys(errors).some((path) => pageAt(fields, inputs, path.split('.')) === each),

@@ -39,7 +39,6 @@ export function NumberControl(props: ControlProps<NumberField>) {
       value={String(value ?? '')}
       onChangeText={onChange}
       onFocus={() => setWasFocused(true)}
-      selectTextOnFocus={field.default !== undefined}
       autoCapitalize="none"
       unit={UNITS[unit].symbol}
       placeholder={field.blankLabel ?? (isOptional ? 'Optional' : '')}

@@ -20,7 +20,6 @@ import { BendDisplay } from './BendDisplay';
 const AMBIENT = {
   ...ambientField,
   label: 'Ambient default',
-  help: 'What a new ampacity form starts with',
 };
 
 const ABOUT = [
@@ -45,6 +44,7 @@ function AmbientDefault() {
   return (
     <Control
       field={AMBIENT}
+      help="What a new ampacity form starts with"
       value={text}
       unit={tempUnit}
       isOptional={false}

@@ -12,8 +12,8 @@ const TABS = [
 ];
 
 /** Opens a screen directly above Home, so that the stack never piles up. */
-export function openFromHome(path: string) {
-  if (router.canDismiss()) router.dismissAll();
+export function openFromHome(path: string, isHome = false) {
+  if (!isHome) router.dismissTo('/');
   if (path !== '/') router.push(path);
 }
 
@@ -23,7 +23,13 @@ export function Tabs() {
   const current = TABS.findLast(({ value }) => pathname.startsWith(value))?.value ?? '/';
   return (
     <View style={{ backgroundColor: surface }}>
-      <TabBar label="Sections" edge="Top" tabs={TABS} current={current} onChange={openFromHome} />
+      <TabBar
+        label="Sections"
+        edge="Top"
+        tabs={TABS}
+        current={current}
+        onChange={(path) => openFromHome(path, pathname === '/')}
+      />
     </View>
   );
 }

@@ -1,15 +1,16 @@
 import { usePathname } from 'expo-router';
-import { memo, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { memo, useDeferredValue, useState } from 'react';
+import { Dimensions, ScrollView, StyleSheet, View } from 'react-native';
 import { setDefaultEdition, useSettings } from '@/hooks/useSettings';
 import {
+  asideOf,
   NOT_IN_EDITION,
   pathOf,
   searchCatalog,
   supports,
   type ToolDef,
 } from '@/utils/tools/catalog';
-import { Card, ListRow } from '../ui/Card';
+import { Card, ListRow, ROW_HEIGHT } from '../ui/Card';
 import { EditionChip } from '../ui/EditionChip';
 import { Input } from '../ui/Input';
 import { Screen } from '../ui/Screen';
@@ -22,17 +23,17 @@ const styles = StyleSheet.create({
   heading: { textTransform: 'uppercase', fontWeight: '700' },
 });
 
-type RowProps = { def: ToolDef; isAvailable: boolean; isCurrent: boolean };
+type RowProps = { def: ToolDef; isAvailable: boolean; isCurrent: boolean; isBeside: boolean };
 
-const ToolRow = memo(function ToolRow({ def, isAvailable, isCurrent }: RowProps) {
+const ToolRow = memo(function ToolRow({ def, isAvailable, isCurrent, isBeside }: RowProps) {
   return (
     <ListRow
       title={def.title}
       subtitle={isAvailable ? def.subtitle : NOT_IN_EDITION}
-      aside={def.screen === 'reference' ? 'Reference' : def.codeRef}
+      aside={asideOf(def)}
       isCurrent={isCurrent}
       disabled={!isAvailable}
-      onPress={() => openFromHome(pathOf(def))}
+      onPress={() => openFromHome(pathOf(def), !isBeside)}
     />
   );
 });
@@ -41,10 +42,19 @@ const ToolRow = memo(function ToolRow({ def, isAvailable, isCurrent }: RowProps)
 export const ToolList = memo(function ToolList({ currentPath }: { currentPath?: string }) {
   const [query, setQuery] = useState('');
   const edition = useSettings((settings) => settings.defaultEdition);
-  const groups = searchCatalog(query);
+  // The rows that fill the window are drawn first, and the rest a moment later.
+  const limit = useDeferredValue(
+    Infinity,
+    Math.ceil(Dimensions.get('window').height / ROW_HEIGHT) - 3,
+  );
+  const groups = searchCatalog(query, limit);
   return (
     <Screen title="Tools" action={<EditionChip edition={edition} onChange={setDefaultEdition} />}>
-      <ScrollView contentContainerStyle={layout.page} keyboardShouldPersistTaps="handled">
+      <ScrollView
+        testID="tool-list"
+        contentContainerStyle={layout.page}
+        keyboardShouldPersistTaps="handled"
+      >
         <Input
           aria-label="Search tools"
           placeholder="Search tools"
@@ -65,6 +75,7 @@ export const ToolList = memo(function ToolList({ currentPath }: { currentPath?: 
                   def={def}
                   isAvailable={supports(def, edition)}
                   isCurrent={currentPath === pathOf(def)}
+                  isBeside={currentPath !== undefined}
                 />
               ))}
             </Card>

@@ -3,10 +3,12 @@ import { Tap, type TapProps } from './Button';
 import { Text } from './Text';
 import { type Color, layout, useColors } from './theme';
 
+export const ROW_HEIGHT = 58;
+
 const styles = StyleSheet.create({
   card: { borderWidth: 1, borderRadius: 12, overflow: 'hidden' },
   line: { borderTopWidth: 1, marginTop: -1 },
-  listRow: { minHeight: 58 },
+  listRow: { minHeight: ROW_HEIGHT },
   aside: { maxWidth: '35%' },
 });
 
@@ -30,7 +32,7 @@ export function Line({ fill, style, ...props }: ViewProps & { fill?: Color }) {
         layout.cell,
         styles.line,
         {
-          borderColor: colors.line,
+          borderTopColor: colors.line,
           backgroundColor: fill && colors[fill],
         },
         style,
@@ -46,19 +48,29 @@ export function ListRow({
   isCurrent,
   ...props
 }: TapProps & { title: string; subtitle?: string; aside?: string; isCurrent?: boolean }) {
+  const { line, tint } = useColors();
   return (
-    <Tap aria-current={isCurrent || undefined} {...props}>
-      <Line fill={isCurrent ? 'tint' : undefined} style={[layout.row, styles.listRow]}>
-        <View style={layout.fill}>
-          <Text variant="strong">{title}</Text>
-          {!!subtitle && <Text variant="small">{subtitle}</Text>}
-        </View>
-        {!!aside && (
-          <Text variant="small" style={styles.aside}>
-            {aside}
-          </Text>
-        )}
-      </Line>
+    <Tap
+      aria-current={isCurrent || undefined}
+      {...props}
+      style={[
+        layout.cell,
+        layout.row,
+        styles.line,
+        styles.listRow,
+        { borderTopColor: line },
+        isCurrent && { backgroundColor: tint },
+      ]}
+    >
+      <View style={layout.fill}>
+        <Text variant="strong">{title}</Text>
+        {!!subtitle && <Text variant="small">{subtitle}</Text>}
+      </View>
+      {!!aside && (
+        <Text variant="small" style={styles.aside}>
+          {aside}
+        </Text>
+      )}
     </Tap>
   );
 }

@@ -29,15 +29,19 @@ export const supports = (def: ToolDef, edition: string): edition is Edition =>
 
 export const pathOf = ({ screen, id }: ToolDef) => `/${screen}/${id}`;
 
+/** What the list shows at the end of its row. */
+export const asideOf = ({ screen, codeRef }: ToolDef) =>
+  screen === 'reference' ? 'Reference' : codeRef;
+
 export const siblingsOf = ({ family }: ToolDef) =>
   family ? CATALOG.filter((def) => def.family === family) : [];
 
 /** The groups with a tool that matches, in catalog order. */
-export function searchCatalog(query: string) {
+export function searchCatalog(query: string, limit = Infinity) {
   const matches = matcher(query);
   const found = CATALOG.filter((def) =>
-    matches(`${def.title} ${def.subtitle} ${def.codeRef} ${def.keywords}`),
-  );
+    matches(`${def.title} ${def.subtitle} ${def.codeRef} ${def.keywords} ${asideOf(def)}`),
+  ).slice(0, limit);
   return [...new Set(found.map((def) => def.group))].map((group) => ({
     group,
     tools: found.filter((def) => def.group === group),

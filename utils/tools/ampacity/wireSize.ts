@@ -15,6 +15,8 @@ export const wireSize = defineTool({
   fields: {
     loadAmps: loadField,
     continuousAmps: continuousField,
+    material: materialField,
+    conductorCount: conditionFields.conductorCount,
     insulationC: insulationField,
     terminationC: choice('Terminals', ratingOptions([60, 75, 90]), {
       optional: true,
@@ -24,8 +26,6 @@ export const wireSize = defineTool({
     }),
     ambient: conditionFields.ambient,
     tempUnit: conditionFields.tempUnit,
-    material: materialField,
-    conductorCount: conditionFields.conductorCount,
     sets: setsField,
     roofHeightIn: conditionFields.roofHeightIn,
     xhhw2: conditionFields.xhhw2,

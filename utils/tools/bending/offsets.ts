@@ -116,13 +116,11 @@ export const parallelSpacing = defineTool({
       detail: `${headline.detail}, shift ${work.show(shiftIn, 'inches')} per conduit`,
       values: { ...values, shiftIn, marksIn },
       why: 'Conduit 1 is on the inside of the first bend. Each next one moves both marks along by the shift.',
-      listing: {
-        title: 'Marks',
-        lines: marksIn.map((pair, index) => ({
-          label: `Conduit ${index + 1}`,
-          value: pair.map((mark) => work.show(mark, 'inches')).join(' and '),
-        })),
-      },
+      listing: listMarks(
+        marksIn.flat(),
+        work,
+        marksIn.flatMap((_, index) => [1, 2].map((mark) => `Conduit ${index + 1}, mark ${mark}`)),
+      ),
     };
   },
 });

@@ -14,7 +14,7 @@ export const fillFields = {
     {
       size,
       count: count('How many cables'),
-      conductors: choice('Insulated wires in each', named([2, 3, 4]), { default: 2 }),
+      conductors: choice('Insulated wires', named([2, 3, 4]), { default: 2 }),
       groundSize: groundSize('Its ground', 'Auto is as in NM cable'),
     },
     { noun: 'cable', starters: 1, when: ({ useCables }) => useCables === true },

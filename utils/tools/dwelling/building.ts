@@ -3,7 +3,7 @@ import type { Nec } from '@/utils/code/editions';
 import { joined, plural } from '@/utils/format/words';
 import type { Worksheet } from '../worksheet';
 import type { Apartments, House } from './dwellingFields';
-import { describeLoad, loadName } from './loadFields';
+import { describeLoad, loadName, warnIfNotVa } from './loadFields';
 import { countOf, type Load } from './loads';
 import type { System } from './system';
 
@@ -23,6 +23,10 @@ export type Building = {
 };
 
 function writeLoads(loads: Load[], where: string | undefined, work: Worksheet) {
+  warnIfNotVa(
+    loads.map(({ ratingVa }) => ratingVa),
+    work,
+  );
   for (const load of loads) {
     const label = `${joined([where, loadName(load)])}: ${describeLoad(load)}`;
     work.step(label, load.ratingVa * load.count, 'va', 'Nameplate');

@@ -53,7 +53,10 @@ export const continuousInGeneral = toggle('Demand factor on continuous loads', {
 });
 
 export const houseFields = {
-  ...onPage('Home', floorFields),
+  ...onPage('Home', {
+    ...floorFields,
+    areaFt2: { ...floorFields.areaFt2, label: 'Floor area, 120/240 V house' },
+  }),
   loads: unitLoads({
     pageOf({ kind }) {
       if (kind === 'cooking') return 'Cooking';

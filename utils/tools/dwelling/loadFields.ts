@@ -3,9 +3,10 @@ import type { Inputs } from '@/types/outcome';
 import { choice, count, named, quantity, rows, text, toggle } from '@/utils/form/fields';
 import { numberIn } from '@/utils/form/number';
 import { resolve } from '@/utils/form/resolve';
-import { show } from '@/utils/format/quantity';
+import { show, showExactly } from '@/utils/format/quantity';
 import { times } from '@/utils/format/wire';
 import { joined } from '@/utils/format/words';
+import type { Worksheet } from '../worksheet';
 import { hasOwnTable, LOAD_KINDS, type LoadKind } from './loads';
 
 /** A 20 A, 120 V circuit carries no more, so anything larger is taken as 240 V. */
@@ -15,13 +16,29 @@ export const ALL_KINDS = Object.keys(LOAD_KINDS) as LoadKind[];
 
 export const ratingField = quantity('Nameplate', 'va', {
   max: 1_000_000,
-  help: 'Of one. Watts count as VA',
+  help: 'Of one. 12 kW is 12000',
 });
+
+/** Nameplates are printed in kW and amps, and those figures are all smaller than this. */
+const LEAST_LIKELY_VA = 100;
+
+export function warnIfNotVa(ratingsVa: number[], work: Worksheet) {
+  const small = ratingsVa.find((va) => va < LEAST_LIKELY_VA);
+  if (small !== undefined)
+    work.warn(
+      'small-rating',
+      `A load of only ${showExactly(small, 'va')} was counted. If that is kW, multiply by 1,000. If it is amps, multiply by the volts.`,
+    );
+}
+
 export const howManyField = count('How many', { default: 1 });
 
 const loadRow = (kinds: LoadKind[]) => ({
   ratingVa: ratingField,
-  count: howManyField,
+  count: {
+    ...howManyField,
+    help: ({ kind }: Inputs) => (kind === 'heat' ? 'Separately controlled. A furnace is one' : ''),
+  },
   kind: choice(
     'Kind',
     kinds.map((value) => ({ value, ...LOAD_KINDS[value] })),

@@ -3,7 +3,7 @@ import { ratingFor } from '@/utils/code/overcurrent';
 import { choice, named, quantity, rows } from '@/utils/form/fields';
 import { defineTool } from '../define';
 import { cookingDemand, LARGEST_COLUMN_B_VA, NEUTRAL_SHARE } from './cooking';
-import { howManyField, ratingField } from './loadFields';
+import { howManyField, ratingField, warnIfNotVa } from './loadFields';
 import { countOf, nameplateVa } from './loads';
 import { divisorOf, isThreePhase, systemField } from './system';
 
@@ -28,6 +28,10 @@ export const rangeDemand = defineTool({
 
   compute({ appliances, system }, nec, work) {
     const { cite, tables } = nec;
+    warnIfNotVa(
+      appliances.map(({ ratingVa }) => ratingVa),
+      work,
+    );
     const connectedVa = work.step('Connected', nameplateVa(appliances), 'va', 'Nameplate');
     const { outsideVa, tableVa, method } = cookingDemand(
       appliances,
@@ -75,6 +79,7 @@ export const rangeBranch = defineTool({
     const isShared = ratings.length > 1;
     if (ratings.length === 0) work.refuse('rangeVa', 'Enter a range, or a cooktop and ovens');
     if (rangeVa && isShared) work.refuse('rangeVa', 'A range has its circuit to itself');
+    warnIfNotVa(ratings, work);
 
     const connectedVa = work.step('Connected', sumBy(ratings, Number), 'va', 'Nameplate');
     const isOneRange = rangeVa !== undefined || (cooktopVa !== undefined && isShared);

@@ -1,0 +1,33 @@
+// Turns Expo's export in dist/ into an app that paints at once and works offline.
+require('tsx/cjs');
+const fs = require('node:fs');
+const { generateSW } = require('workbox-build');
+const { markup } = require('./earlyList');
+
+const SCRIPTS = '/_expo/static/js/web';
+const laterScript = fs.readdirSync(`dist${SCRIPTS}`).find((name) => /^screens-.*\.js$/.test(name));
+const startPage = fs.readFileSync(`${__dirname}/startPage.js`, 'utf8');
+const call = `startPage(${JSON.stringify(markup)}, '${SCRIPTS}/${laterScript}');`;
+
+const ROOT = '<div id="root"></div>';
+const page = fs.readFileSync('dist/index.html', 'utf8');
+fs.writeFileSync(
+  'dist/index.html',
+  page.replace(ROOT, () => `${ROOT}<script>{${startPage}${call}}</script>`),
+);
+
+void generateSW({
+  globDirectory: 'dist',
+  globPatterns: ['**/*.{html,js,png,webmanifest}'],
+  // Expo puts assets under a folder named node_modules, which is ignored by default.
+  globIgnores: [],
+  swDest: 'dist/sw.js',
+  navigateFallback: '/index.html',
+  inlineWorkboxRuntime: true,
+  sourcemap: false,
+  // An open page has both its scripts already, so a new build can take over at once.
+  skipWaiting: true,
+  clientsClaim: true,
+}).then(({ warnings }) => {
+  if (warnings.length > 0) throw new Error(warnings.join('\n'));
+});

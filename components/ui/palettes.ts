@@ -1,0 +1,37 @@
+const light = {
+  ground: '#F4F3EF',
+  surface: '#FFFFFF',
+  well: '#E5E4DF',
+  line: '#DEDDD8',
+  border: '#858A90',
+  ink: '#15181C',
+  muted: '#555B63',
+  accent: '#0B6B3A',
+  tint: '#E0F0E6',
+  answer: '#0B6B3A',
+  cautionFill: '#8A4B00',
+  failFill: '#A3231B',
+  onAnswer: '#FFFFFF',
+  warning: '#FFF1D6',
+  danger: '#B3261E',
+  earth: '#EFE6D8',
+};
+export const PALETTES = {
+  light,
+  dark: {
+    ...light,
+    ground: '#111316',
+    surface: '#1C1F24',
+    well: '#2C3037',
+    line: '#33373E',
+    border: '#7A8088',
+    ink: '#F1F2F4',
+    muted: '#AAB0B8',
+    accent: '#62D394',
+    tint: '#173626',
+    warning: '#3D2E0E',
+    danger: '#FF9A90',
+    earth: '#322A1E',
+  },
+};
+export type Color = keyof typeof light;
