@@ -1,4 +1,3 @@
-import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { useColorScheme, View } from 'react-native';
@@ -7,6 +6,7 @@ import { preloadScreens } from '@/components/laterScreen';
 import { ToolPane } from '@/components/tool-list/ToolList';
 import { BrokenScreen } from '@/components/ui/BrokenScreen';
 import { PALETTES } from '@/components/ui/palettes';
+import { ScreenStack } from '@/components/ui/ScreenStack';
 import { layout, Palette, useIsWide } from '@/components/ui/theme';
 import { Toast } from '@/components/ui/Toast';
 import { loadSettings } from '@/hooks/useSettings';
@@ -34,13 +34,7 @@ export default function RootLayout() {
             </View>
           )}
           <View style={layout.fill}>
-            <Stack
-              screenOptions={{
-                headerShown: false,
-                animation: isWide ? 'none' : 'default',
-                contentStyle: { backgroundColor: colors.ground },
-              }}
-            />
+            <ScreenStack />
           </View>
           <Toast />
         </View>

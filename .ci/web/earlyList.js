@@ -23,6 +23,7 @@ const CSS = `
 #early-list h1 { flex: 1; font-size: 1.1875rem; font-weight: 700 }
 #early-list :is(header button, input) { min-height: 48px; border: 1px solid ${color('border')}; background: ${color('surface')} }
 #early-list header button { padding: 0 12px; border-radius: 24px }
+#early-list header button::after { content: ''; margin-left: 8px; border: 5px solid transparent; border-top: 6px solid; border-bottom: 0 }
 #early-list main { flex: 1; overflow-y: auto; padding: 4px 16px 16px }
 #early-list input { display: block; width: 100%; padding: 6px 14px; border-radius: 10px; font-size: 1.125rem }
 #early-list ::placeholder { color: ${color('muted')} }
@@ -44,7 +45,7 @@ const group = ({ group: title, tools }) =>
   `<h2>${escape(title)}</h2><section>${tools.map(row).join('')}</section>`;
 
 const markup = `<style>${CSS}</style><div id="early-list">
-<header><h1>Tools</h1><button><b>NEC ${EDITIONS[0]} ▾</b></button></header>
+<header><h1>Tools</h1><button><b>NEC ${EDITIONS[0]}</b></button></header>
 <main><input aria-label="Search tools" placeholder="Search tools" autocapitalize="none" autocomplete="off">${searchCatalog('').map(group).join('')}</main>
 <nav><button>Tools</button><button>Projects</button><button>Settings</button></nav></div>`;
 

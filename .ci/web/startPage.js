@@ -66,5 +66,5 @@ function startPage(markup, laterScript) {
   });
 
   const [, edition] = /"defaultEdition":"(\d{4})"/.exec(localStorage.getItem('settings')) ?? [];
-  if (edition) chip.textContent = `NEC ${edition} ▾`;
+  if (edition) chip.textContent = `NEC ${edition}`;
 }

@@ -1,8 +1,11 @@
 import { useState } from 'react';
 import { type Edition, EDITIONS } from '@/utils/code/editions/years';
-import { Button } from './Button';
+import { Tap } from './Button';
+import { Caret } from './Caret';
 import { Segmented } from './Segmented';
 import { Sheet } from './Sheet';
+import { Text } from './Text';
+import { layout, useColors } from './theme';
 
 const OPTIONS = EDITIONS.map((value) => ({ value, label: value }));
 
@@ -13,14 +16,26 @@ export function EditionChip({
   edition: Edition;
   onChange: (edition: Edition) => void;
 }) {
+  const { border, surface } = useColors();
   const [isOpen, setOpen] = useState(false);
   return (
     <>
-      <Button
-        label={`NEC ${edition} ▾`}
-        style={{ borderRadius: 24, paddingHorizontal: 12 }}
+      <Tap
+        style={[
+          layout.control,
+          layout.row,
+          {
+            borderRadius: 24,
+            paddingHorizontal: 12,
+            borderColor: border,
+            backgroundColor: surface,
+          },
+        ]}
         onPress={() => setOpen(true)}
-      />
+      >
+        <Text variant="strong">NEC {edition}</Text>
+        <Caret color="ink" />
+      </Tap>
       {isOpen && (
         <Sheet title="Code edition" onClose={() => setOpen(false)}>
           <Segmented

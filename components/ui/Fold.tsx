@@ -1,4 +1,5 @@
 import { Tap } from './Button';
+import { Caret } from './Caret';
 import { Text } from './Text';
 import { layout } from './theme';
 
@@ -22,8 +23,9 @@ export const Fold = ({ label, hint, isOpen, onChange }: Props) => (
     ]}
   >
     <Text variant="strong" color="accent">
-      {label} {isOpen ? '▴' : '▾'}
+      {label}
     </Text>
+    <Caret color="accent" isUp={isOpen} />
     {!!hint && (
       <Text variant="small" style={{ flexShrink: 1 }}>
         {hint}

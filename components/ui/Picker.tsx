@@ -3,6 +3,7 @@ import { FlatList, View } from 'react-native';
 import type { Option, OptionValue } from '@/types/field';
 import { Button, Tap } from './Button';
 import { ListRow } from './Card';
+import { Caret } from './Caret';
 import type { PickProps } from './Segmented';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
@@ -93,7 +94,7 @@ export function Picker<T extends OptionValue>(props: Props<T>) {
         >
           {chosen?.label ?? placeholder}
         </Text>
-        <Text color="muted">▾</Text>
+        <Caret color="muted" />
       </Tap>
       {isOpen && (
         <Sheet title={label} isList={!isGrid} onClose={() => setOpen(false)}>
