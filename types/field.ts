@@ -64,7 +64,7 @@ export type RowsOptions = Pick<FieldOptions<never>, 'when' | 'more' | 'page'> & 
   pageOf?: (row: Inputs) => string;
   nameOf?: (rows: Inputs[], index: number) => string;
   /** With this, a row folds to its name and a line about it. */
-  summaryOf?: (row: Inputs, rows: Inputs[]) => string;
+  summaryOf?: (row: Inputs, earlierNames: string[]) => string;
 };
 
 type Labelled = { label: string };

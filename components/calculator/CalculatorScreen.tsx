@@ -74,7 +74,7 @@ export function CalculatorScreen({
         <View style={{ flex: 1, flexDirection: 'row' }}>
           <ScrollView
             ref={scroller}
-            style={layout.fill}
+            style={layout.scroller}
             contentContainerStyle={layout.page}
             keyboardShouldPersistTaps="handled"
             {...answer.scrollProps}
@@ -92,7 +92,7 @@ export function CalculatorScreen({
             {!isSideBySide && result}
           </ScrollView>
           {isSideBySide && (
-            <ScrollView tabIndex={0} style={layout.fill} contentContainerStyle={layout.page}>
+            <ScrollView tabIndex={0} style={layout.scroller} contentContainerStyle={layout.page}>
               {result}
             </ScrollView>
           )}

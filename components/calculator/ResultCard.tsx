@@ -1,4 +1,5 @@
-import { memo, useDeferredValue, useMemo } from 'react';
+import { memo, useMemo } from 'react';
+import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { useCalculator, useView } from '@/hooks/useCalculator';
 import { differsFrom } from '@/hooks/useDrafts';
 import type { SavedCalc } from '@/types/saved';
@@ -45,7 +46,7 @@ function DeferredWork() {
     edition,
     ownEdition: draft.edition,
   }));
-  const shown = useDeferredValue<typeof current | null>(current, null);
+  const shown = useAfterPaint(current);
   return current.outcome.ok && shown?.outcome.ok && <Work {...shown} outcome={shown.outcome} />;
 }
 

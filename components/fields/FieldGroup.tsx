@@ -19,7 +19,13 @@ type Props = {
 };
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, rowGap: 12 },
+  group: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    columnGap: 8,
+    rowGap: 12,
+  },
   half: { flexGrow: 1, flexShrink: 1, flexBasis: textRoom(156) },
   whole: { width: '100%' },
 });

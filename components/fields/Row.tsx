@@ -27,13 +27,18 @@ const styles = StyleSheet.create({
 export const rowsAt = (view: DraftView, { fields, prefix, name, field }: ListProps) =>
   rowsShown(field, view.group(fields, prefix).answers[name]);
 
+/** The names of the rows above, in a list whose rows can point at them. */
+function useEarlierNames(list: ListProps, index: number) {
+  const pointsBack = Object.values(list.field.row).some(({ kind }) => kind === 'earlier-row');
+  return useView((view) => {
+    const rows = pointsBack ? rowsAt(view, list) : [];
+    return rows.slice(0, index).map((_, earlier) => rowName(list.field, rows, earlier));
+  });
+}
+
 export function RowFields({ index, ...list }: ListProps & { index: number }) {
   const { field, prefix, name, Group } = list;
-  const pointsBack = Object.values(field.row).some(({ kind }) => kind === 'earlier-row');
-  const names = useView((view) => {
-    const rows = pointsBack ? rowsAt(view, list) : [];
-    return rows.slice(0, index).map((_, earlier) => rowName(field, rows, earlier));
-  });
+  const names = useEarlierNames(list, index);
   const earlierRows = useMemo(() => names.map((label, value) => ({ value, label })), [names]);
   return (
     <Group fields={field.row} prefix={`${prefix}${name}.${index}.`} earlierRows={earlierRows} />
@@ -46,22 +51,21 @@ export const Row = memo(function Row({ index, ...list }: ListProps & { index: nu
   const { read, set, setRowOpen, offerUndo } = useCalculator();
   const listPath = list.prefix + list.name;
   const path = `${listPath}.${index}`;
-  const { name, summary, isOpen, isHere } = useView((view) => {
+  const earlierNames = useEarlierNames(list, index);
+  const isWithin = (other: string) => `${other}.`.startsWith(`${path}.`);
+  const { row, name, isOpen } = useView((view) => {
     const rows = rowsAt(view, list);
-    const row = rows[index] ?? {};
-    const isWithin = (other: string) => `${other}.`.startsWith(`${path}.`);
-    const isHere = !page || (field.pageOf?.(row) ?? page) === page;
     return {
-      isHere,
+      row: rows[index],
       name: rowName(field, rows, index),
-      summary: isHere ? field.summaryOf?.(row, rows) : undefined,
       isOpen:
         !field.summaryOf ||
         view.draft.touched.some(isWithin) ||
         Object.keys(view.errors).some(isWithin),
     };
   });
-  if (!isHere) return null;
+  if (!row || (page && (field.pageOf?.(row) ?? page) !== page)) return null;
+  const summary = field.summaryOf?.(row, earlierNames);
 
   function remove() {
     offerUndo(`Removed ${name}`);

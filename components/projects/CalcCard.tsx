@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { memo, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Swipeable } from 'react-native-gesture-handler';
+import { StyleSheet } from 'react-native';
 import { differsFrom, savedKey, useDrafts } from '@/hooks/useDrafts';
 import type { SavedCalc } from '@/types/saved';
 import { joined } from '@/utils/format/words';
@@ -9,43 +8,29 @@ import { findToolDef } from '@/utils/tools/catalog';
 import { Button, Tap } from '../ui/Button';
 import { Card, Line } from '../ui/Card';
 import { Text } from '../ui/Text';
-import { layout, textRoom, useColors } from '../ui/theme';
+import { layout, textRoom } from '../ui/theme';
 import { dateOf } from './RecordList';
+import { SwipeToDelete } from './SwipeToDelete';
 
 export type CalcAction = { kind: 'rename' | 'delete'; calc: SavedCalc };
 
 const styles = StyleSheet.create({
   footer: { paddingVertical: 0, flexWrap: 'wrap', columnGap: 16, rowGap: 0 },
   facts: { flexGrow: 1, flexShrink: 1, flexBasis: textRoom(120) },
-  underneath: { width: 96, alignItems: 'center', justifyContent: 'center' },
 });
 
 type Props = { calc: SavedCalc; onAction: (action: CalcAction) => void };
 
 export const CalcCard = memo(function CalcCard({ calc, onAction }: Props) {
-  const { failFill, surface } = useColors();
   const isEdited = useDrafts((drafts) => differsFrom(calc, drafts[savedKey(calc.id)]));
   // A mouse that drags the card also clicks it.
   const isSwiping = useRef(false);
   const { id, name, toolId, codeEdition, resultSummary } = calc;
   return (
     <Card>
-      <Swipeable
-        overshootRight={false}
-        childrenContainerStyle={{ backgroundColor: surface }}
-        renderRightActions={() => (
-          <View aria-hidden style={[styles.underneath, { backgroundColor: failFill }]}>
-            <Text variant="strong" color="onAnswer">
-              Delete
-            </Text>
-          </View>
-        )}
-        onSwipeableOpenStartDrag={() => (isSwiping.current = true)}
-        onSwipeableClose={() => (isSwiping.current = false)}
-        onSwipeableOpen={(_direction, swipeable) => {
-          swipeable.close();
-          onAction({ kind: 'delete', calc });
-        }}
+      <SwipeToDelete
+        onDelete={() => onAction({ kind: 'delete', calc })}
+        onSwiping={(now) => (isSwiping.current = now)}
       >
         <Tap
           style={layout.cell}
@@ -77,7 +62,7 @@ export const CalcCard = memo(function CalcCard({ calc, onAction }: Props) {
             onPress={() => onAction({ kind: 'delete', calc })}
           />
         </Line>
-      </Swipeable>
+      </SwipeToDelete>
     </Card>
   );
 });

@@ -39,7 +39,9 @@ export function RecordList<T extends Project>({ records, emptyText, renderRecord
   return (
     <FlatList
       data={records}
-      initialNumToRender={8}
+      style={layout.scroller}
+      initialNumToRender={7}
+      maxToRenderPerBatch={5}
       windowSize={7}
       contentContainerStyle={[layout.page, layout.column]}
       ListEmptyComponent={

@@ -75,6 +75,7 @@ function Entries({ notes, sections }: Reference) {
       </View>
       <SectionList
         key={chosen}
+        style={layout.scroller}
         tabIndex={0}
         sections={found.map((section) => ({
           ...section,

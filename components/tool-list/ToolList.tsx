@@ -52,6 +52,7 @@ export const ToolList = memo(function ToolList({ currentPath }: { currentPath?: 
     <Screen title="Tools" action={<EditionChip edition={edition} onChange={setDefaultEdition} />}>
       <ScrollView
         testID="tool-list"
+        style={layout.scroller}
         contentContainerStyle={layout.page}
         keyboardShouldPersistTaps="handled"
       >

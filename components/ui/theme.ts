@@ -18,6 +18,11 @@ export const textRoom = (points: number) => font(points * PixelRatio.getFontScal
 export const TARGET = 48;
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
+  // As a flex box, a browser's scroller lays its whole content out again at every key.
+  scroller: {
+    flex: 1,
+    ...Platform.select<object>({ web: { display: 'block', contain: 'strict' } }),
+  },
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   centered: { textAlign: 'center', maxWidth: '100%' },

@@ -72,11 +72,9 @@ const electrodesField = rows(
       row: (electrodes) => newElectrode(value, electrodes),
     })),
     nameOf: electrodeName,
-    summaryOf: ({ from, material, ferrousRaceway }, electrodes) =>
+    summaryOf: ({ from, material, ferrousRaceway }, earlierNames) =>
       joined([
-        typeof from === 'number'
-          ? `Jumper from ${electrodeName(electrodes, from)}`
-          : 'Run from the panel',
+        typeof from === 'number' ? `Jumper from ${earlierNames[from]}` : 'Run from the panel',
         (material === 'cu' || material === 'al') && METAL_NAMES[material],
         ferrousRaceway === true && 'in steel conduit',
       ]),
