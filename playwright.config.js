@@ -10,6 +10,7 @@ module.exports = {
   webServer: { command: 'npx sirv dist --single --quiet --host 127.0.0.1 --port 4719', port: 4719 },
   use: {
     actionTimeout: 10_000,
+    serviceWorkers: 'block',
     baseURL: 'http://127.0.0.1:4719',
     launchOptions: { executablePath: findBrowser(), args: ['--disable-background-networking'] },
   },

@@ -1,5 +1,3 @@
-/* global document, location, localStorage, navigator, addEventListener, MutationObserver, HTMLInputElement */
-
 /* exported startPage */
 /** Runs inline in index.html, ahead of the app. `laterScript` is the one behind the tool list. */
 function startPage(markup, laterScript) {

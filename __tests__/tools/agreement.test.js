@@ -123,3 +123,12 @@ test.each([
   const { handoff } = calculate(id, '2014', inputs);
   expect(calculate(handoff.toolId, '2014', handoff.inputs).values.size).toBe(size);
 });
+
+test('a nameplate that looks like kW or amps is questioned', () => {
+  const warnsOf = (ratingVa) =>
+    calculate('dwelling-standard', '2014', {
+      areaFt2: 1500,
+      loads: [{ kind: 'cooking', ratingVa }],
+    }).notes.some(({ id }) => id === 'small-rating');
+  expect(['12', '12 kW', '12,000'].map(warnsOf)).toEqual([true, false, false]);
+});

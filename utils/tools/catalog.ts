@@ -40,7 +40,9 @@ export const siblingsOf = ({ family }: ToolDef) =>
 export function searchCatalog(query: string, limit = Infinity) {
   const matches = matcher(query);
   const found = CATALOG.filter((def) =>
-    matches(`${def.title} ${def.subtitle} ${def.codeRef} ${def.keywords} ${asideOf(def)}`),
+    matches(
+      `${def.group} ${def.title} ${def.subtitle} ${def.codeRef} ${def.keywords} ${asideOf(def)}`,
+    ),
   ).slice(0, limit);
   return [...new Set(found.map((def) => def.group))].map((group) => ({
     group,
