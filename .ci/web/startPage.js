@@ -1,6 +1,5 @@
-/* exported startPage */
-/** Runs inline in index.html, ahead of the app. `laterScript` is the one behind the tool list. */
-function startPage(markup, laterScript) {
+/** Its source runs inline in index.html, ahead of the app. `laterScript` is the one behind the tool list. */
+module.exports = function startPage(markup, laterScript) {
   addEventListener('load', () => navigator.serviceWorker?.register('/sw.js'));
   if (location.pathname !== '/') {
     const preload = { rel: 'preload', as: 'script', href: laterScript };
@@ -65,4 +64,4 @@ function startPage(markup, laterScript) {
 
   const [, edition] = /"defaultEdition":"(\d{4})"/.exec(localStorage.getItem('settings')) ?? [];
   if (edition) chip.textContent = `NEC ${edition}`;
-}
+};

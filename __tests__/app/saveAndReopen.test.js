@@ -10,7 +10,10 @@ jest.mock('expo-crypto', () => ({
   randomUUID: () => jest.requireActual('node:crypto').randomUUID(),
 }));
 
-const tap = async (text) => fireEvent.press(await screen.findByText(text));
+async function tap(text) {
+  const target = await screen.findByText(text);
+  await act(async () => fireEvent.press(target));
+}
 
 test('a calculation survives a failed write, is saved on retry, and reopens', async () => {
   findToolDef('gec-dc').editions = ['2008'];

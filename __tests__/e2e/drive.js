@@ -68,7 +68,7 @@ async function fillGroup(page, fields, inputs, prefix) {
   const applying = resolve(fields, inputs).shown.filter(([name]) => inputs[name] != null);
   // A field can reveal another, change its unit or limit its options, so those go first.
   const rank = ([, { kind, rejects, when }]) =>
-    kind === 'number' || kind === 'rows' ? 3 : Number(!!rejects) + Number(!!when);
+    (({ number: 0.5, rows: 3 })[kind] ?? Number(!!rejects)) + Number(!!when);
   for (const [name, definition] of applying.sort((a, b) => rank(a) - rank(b))) {
     async function turnTo(index) {
       const step = pageAt(fields, inputs, [name, index]);

@@ -19,7 +19,7 @@ function Row({ cells, fill }: { cells: string[]; fill?: 'ground' | 'tint' }) {
           role={fill === 'ground' ? 'columnheader' : 'cell'}
           variant="small"
           color="ink"
-          style={[layout.fill, fill === 'tint' && { fontWeight: '700' }]}
+          style={[layout.fill, { minWidth: 0 }, fill === 'tint' && { fontWeight: '700' }]}
         >
           {cell}
         </Text>

@@ -20,7 +20,7 @@ export function ReceptacleFace({ slots }: { slots: Slot[] }) {
       role="img"
       aria-label={slots.map(({ role, position }) => `${role} ${position}`).join(', ')}
     >
-      <Svg width={72} height={72} viewBox="-1.05 -1.05 2.1 2.1">
+      <Svg aria-hidden width={72} height={72} viewBox="-1.05 -1.05 2.1 2.1">
         <Circle r={1} fill={ground} stroke={border} strokeWidth={0.04} />
         {slots.map((slot, index) => (
           <Path

@@ -102,7 +102,7 @@ export function SettingsScreen() {
         />
         <Card>
           <Line style={{ gap: 8, paddingVertical: 14 }}>
-            <Text role="heading" variant="strong">
+            <Text role="heading" aria-level={2} variant="strong">
               About
             </Text>
             {ABOUT.map((line) => (

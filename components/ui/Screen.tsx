@@ -38,7 +38,7 @@ export function Screen({ title, hasBack, action, children }: Props) {
             <Text variant="answer">‹</Text>
           </Tap>
         )}
-        <Text role="heading" variant="title" numberOfLines={3} style={styles.title}>
+        <Text role="heading" aria-level={1} variant="title" numberOfLines={3} style={styles.title}>
           {title}
         </Text>
         {action}

@@ -50,7 +50,7 @@ export function Sheet({ title, onClose, holdsText, isList, children }: Props) {
           ]}
         >
           <View style={[layout.row, layout.cell]}>
-            <Text role="heading" variant="title" style={layout.fill}>
+            <Text role="heading" aria-level={2} variant="title" style={layout.fill}>
               {title}
             </Text>
             <Button look="link" label="Close" onPress={onClose} />
