@@ -35,8 +35,8 @@ export default function RootLayout() {
           )}
           <View style={layout.fill}>
             <ScreenStack />
+            <Toast />
           </View>
-          <Toast />
         </View>
       </SafeAreaView>
     </Palette>

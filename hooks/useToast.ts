@@ -6,8 +6,11 @@ type Toast = { message: string; undo?: () => void };
 
 /** A sheet covers the screen's toast, so while one is open it shows the toast itself. */
 export const useToast = create<{ toast?: Toast; openSheets: number }>(() => ({ openSheets: 0 }));
-export const countSheet = (by: 1 | -1) =>
-  useToast.setState(({ openSheets }) => ({ openSheets: openSheets + by }));
+export function sheetOpened() {
+  // An older message would read as the sheet's own.
+  useToast.setState(({ openSheets }) => ({ openSheets: openSheets + 1, toast: undefined }));
+  return () => useToast.setState(({ openSheets }) => ({ openSheets: openSheets - 1 }));
+}
 
 export const showToast = (message: string, undo?: () => void) =>
   useToast.setState({ toast: { message, undo } });

@@ -32,7 +32,7 @@ export const disagreement = ({ resultSummary }: SavedCalc) =>
 const cite = (citation?: string) => (citation ? ` [${citation}]` : '');
 const section = (title: string, lines: string[]) =>
   lines.length > 0 && [title, ...lines].join('\n- ');
-const stepLine = ({ label, value, citation }: Step) => `${label}: ${value}${cite(citation)}`;
+const stepLine = ({ label, value, citation }: Step) => `${label} = ${value}${cite(citation)}`;
 
 type Worked = { def: ToolDef; tool: Tool; edition: Edition; inputs: Inputs; outcome: Solved };
 

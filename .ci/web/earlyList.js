@@ -29,8 +29,8 @@ const CSS = `
 #early-list ::placeholder { color: ${color('muted')} }
 #early-list h2 { margin: 12px 0 8px; font-weight: 700; text-transform: uppercase }
 #early-list section { overflow: hidden; border: 1px solid ${color('line')}; border-radius: 12px; background: ${color('surface')} }
-#early-list section button { gap: 8px; width: 100%; min-height: 58px; margin-top: -1px; padding: 8px 14px; border-top: 1px solid ${color('line')} }
-#early-list span { flex: 1 }
+#early-list section button { flex-wrap: wrap; align-content: center; gap: 0 8px; width: 100%; min-height: 58px; margin-top: -1px; padding: 8px 14px; border-top: 1px solid ${color('line')} }
+#early-list span { flex: 1 1 8rem }
 #early-list nav { display: flex; background: ${color('surface')} }
 #early-list nav button { flex-grow: 1; justify-content: center; min-width: 48px; min-height: 52px; padding: 0 2px; font-weight: 600;
   border-top: 3px solid ${color('line')}; color: ${color('muted')} }

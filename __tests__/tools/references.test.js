@@ -26,7 +26,7 @@ test.each([
   ['cover-depth', 'building direct burial', /Raceway required/],
   ['pinouts', 't568b white/orange', /^Pin 1/],
   ['wire', 'ampacity copper 12 awg', /20 A at most/],
-  ['conduit', '3/4 emt', /0\.533.*Over 2 40%,0\.213/],
+  ['conduit', '3/4 emt', /0\.533.*Over 2, 40%,0\.213/],
   ['boxes', '4x1-1/4 round', /#8,4\*/],
 ])('%s finds "%s"', (id, query, text) => {
   const [{ title, subtitle, facts }] = find(id, query);

@@ -10,6 +10,8 @@ import { Text } from '../ui/Text';
 const NO_ANSWER = 'Enter valid inputs';
 const FILLS = { caution: 'cautionFill', fails: 'failFill' } as const;
 const MOST_PROBLEMS = 6;
+/** A longer headline is cut back to its answer: an ellipsis could split a number. */
+const LONGEST_IN_BAR = 80;
 
 const styles = StyleSheet.create({
   head: { paddingVertical: 12, gap: 4 },
@@ -22,20 +24,20 @@ const lookOf = ({ outcome }: DraftView) =>
         fill: outcome.verdict ? FILLS[outcome.verdict] : 'answer',
         ink: 'onAnswer',
         headline: outcome.headline,
+        answer: outcome.answer,
       } as const)
-    : ({ fill: 'well', ink: 'ink', headline: NO_ANSWER } as const);
+    : ({ fill: 'well', ink: 'ink', headline: NO_ANSWER, answer: undefined } as const);
 
 /** The top of the result card: the answer, or what is still needed for one. */
 export const Headline = memo(function Headline() {
   const { def, tool } = useCalculator();
   const { fill, ink, headline, answer, detail, why } = useView((view) => {
     const { outcome, inputs, errors } = view;
-    if (outcome.ok)
-      return { ...lookOf(view), answer: outcome.answer, detail: outcome.detail, why: outcome.why };
+    if (outcome.ok) return { ...lookOf(view), detail: outcome.detail, why: outcome.why };
     const problems = Object.entries(errors)
       .slice(0, MOST_PROBLEMS)
       .map(([path, message]) => `${labelAt(tool.fields, inputs, path.split('.'))}: ${message}`);
-    return { ...lookOf(view), answer: undefined, detail: undefined, why: problems.join('\n') };
+    return { ...lookOf(view), detail: undefined, why: problems.join('\n') };
   });
   useEffect(() => {
     // iOS has no live regions.
@@ -63,12 +65,12 @@ export const Headline = memo(function Headline() {
 
 /** Carries the headline while the card is out of view. */
 export function AnswerBar({ onPress }: { onPress: () => void }) {
-  const { fill, ink, headline } = useView(lookOf);
+  const { fill, ink, headline, answer } = useView(lookOf);
   return (
     <Tap testID="answer-bar" onPress={onPress}>
       <Line fill={fill} style={styles.bar}>
-        <Text variant="strong" color={ink} numberOfLines={2}>
-          {headline}
+        <Text variant="strong" color={ink}>
+          {headline.length > LONGEST_IN_BAR ? answer : headline}
         </Text>
       </Line>
     </Tap>

@@ -16,7 +16,7 @@ const FULL_KEYPAD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'default
 
 const styles = StyleSheet.create({
   keys: { flexDirection: 'row', flexWrap: 'wrap', gap: 3 },
-  key: { flexGrow: 1, flexBasis: textRoom(48), paddingHorizontal: 0 },
+  key: { flexGrow: 1, flexBasis: textRoom(40), paddingHorizontal: 0 },
   stepper: { gap: 4 },
   count: { textAlign: 'center', paddingHorizontal: 2 },
 });

@@ -12,14 +12,15 @@ import { Input } from '../ui/Input';
 import { Picker } from '../ui/Picker';
 import { Message, Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
-import { layout, useIsWide } from '../ui/theme';
+import { layout, textRoom, useIsWide } from '../ui/theme';
 import { ReceptacleFace } from './ReceptacleFace';
 
 const ALL = 'All sections';
+/** What an entry's columns share, on the narrowest phone. */
+const FACTS_WIDTH = 240;
 
 const styles = StyleSheet.create({
   facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, marginTop: 4 },
-  fact: { flexGrow: 1 },
 });
 
 const EntryLine = memo(function EntryLine({ title, subtitle, facts, face }: Entry) {
@@ -31,7 +32,10 @@ const EntryLine = memo(function EntryLine({ title, subtitle, facts, face }: Entr
         {facts && (
           <View style={styles.facts}>
             {facts.map(([label, value]) => (
-              <View key={label} style={styles.fact}>
+              <View
+                key={label}
+                style={{ flexGrow: 1, flexBasis: textRoom(FACTS_WIDTH / facts.length) }}
+              >
                 <Text variant="small">{label}</Text>
                 <Text>{value}</Text>
               </View>

@@ -1,15 +1,15 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Tap, type TapProps } from './Button';
 import { Text } from './Text';
-import { type Color, layout, useColors } from './theme';
+import { type Color, layout, textRoom, useColors } from './theme';
 
 export const ROW_HEIGHT = 58;
 
 const styles = StyleSheet.create({
   card: { borderWidth: 1, borderRadius: 12, overflow: 'hidden' },
   line: { borderTopWidth: 1, marginTop: -1 },
-  listRow: { minHeight: ROW_HEIGHT },
-  aside: { maxWidth: '35%' },
+  listRow: { minHeight: ROW_HEIGHT, flexWrap: 'wrap', alignContent: 'center', rowGap: 0 },
+  names: { flexGrow: 1, flexShrink: 1, flexBasis: textRoom(128) },
 });
 
 export function Card({ style, ...props }: ViewProps) {
@@ -62,15 +62,11 @@ export function ListRow({
         isCurrent && { backgroundColor: tint },
       ]}
     >
-      <View style={layout.fill}>
+      <View style={styles.names}>
         <Text variant="strong">{title}</Text>
         {!!subtitle && <Text variant="small">{subtitle}</Text>}
       </View>
-      {!!aside && (
-        <Text variant="small" style={styles.aside}>
-          {aside}
-        </Text>
-      )}
+      {!!aside && <Text variant="small">{aside}</Text>}
     </Tap>
   );
 }

@@ -45,7 +45,7 @@ export function Segmented<T extends OptionValue>({
   const longestWord = Math.max(
     ...options.flatMap(({ label }) => label.split(' ').map((word) => word.length)),
   );
-  const flexBasis = textRoom(Math.max(36, 8 * longestWord + 2 * MARGIN));
+  const flexBasis = textRoom(Math.max(36, 9 * longestWord + 2 * MARGIN));
   const index = options.findIndex((option) => option.value === value);
   return (
     <View

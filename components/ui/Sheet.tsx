@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { countSheet } from '@/hooks/useToast';
+import { sheetOpened } from '@/hooks/useToast';
 import { Button } from './Button';
 import { Text } from './Text';
 import { layout, useColors, useIsWide } from './theme';
@@ -27,10 +27,7 @@ export function Sheet({ title, onClose, holdsText, isList, children }: Props) {
   const { surface } = useColors();
   const { bottom } = useSafeAreaInsets();
   const isWide = useIsWide();
-  useEffect(() => {
-    countSheet(1);
-    return () => countSheet(-1);
-  }, []);
+  useEffect(() => sheetOpened(), []);
   return (
     <Modal
       transparent

@@ -50,9 +50,10 @@ export function describeInputs(
       const nameOf = (index: number) => rowName(field, rows, index);
       for (const [index, row] of rows.entries()) {
         const lines = describeInputs(field.row, row, nameOf);
-        const where = `${field.label}, ${nameOf(index)}`;
+        const isNamedForRows = field.label.toLowerCase() === `${field.noun}s`;
+        const where = isNamedForRows ? nameOf(index) : `${field.label}, ${nameOf(index)}`;
         listed.push(
-          `${where}: ${lines.own.join('; ')}`,
+          `${where} (${lines.own.join('; ')})`,
           ...lines.listed.map((line) => `${where}, ${line}`),
         );
       }

@@ -48,7 +48,7 @@ export const conduitReference = ({ tables, rules }: Nec): Reference => ({
       title: `${tradeSize} in ${type}`,
       subtitle: `Bore ${fixed(insideDiameterIn, 3)} in, whole area ${fixed(totalAreaIn2, 3)} in², metric ${metricDesignator}`,
       facts: FILLS.map(([label, percent]) => [
-        `${label} ${percent}%`,
+        `${label}, ${percent}%`,
         fixed((totalAreaIn2 * percent) / 100, 3),
       ]),
     }),

@@ -83,7 +83,8 @@ export const dwellingOptional = defineTool({
       heatCool: heatingOrCooling(building, nec, work),
       continuous,
     };
-    const demand = { lines, method: 'optional', reference: nec.cite.optionalMethod };
+    const lineNames = { general: 'General load and appliances' };
+    const demand = { lines, lineNames, method: 'optional', reference: nec.cite.optionalMethod };
     const service = sizeService(demand, building, 'loads', nec, work);
     return { ...service, values: { ...service.values, connectedVa } };
   },

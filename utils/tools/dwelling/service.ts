@@ -8,11 +8,17 @@ import { countOf } from './loads';
 import { divisorOf } from './system';
 import { type Lines, listLines, totalOf } from './terms';
 
-type Demand = { lines: Lines; legAmps?: number; method: string; reference: string };
+type Demand = {
+  lines: Lines;
+  lineNames?: Record<string, string>;
+  legAmps?: number;
+  method: string;
+  reference: string;
+};
 
 /** From a method's lines to the service that they need. An overload is refused on `field`. */
 export function sizeService<Name extends string>(
-  { lines, legAmps, method, reference }: Demand,
+  { lines, lineNames, legAmps, method, reference }: Demand,
   { system, units }: Building,
   field: Name,
   nec: Nec,
@@ -55,6 +61,6 @@ export function sizeService<Name extends string>(
     detail: `${work.show(totalVa, 'va')} calculated load`,
     why: `${work.show(amps, 'loadAmps')} at ${system} V by the ${method} method. The next panel sold may be larger.`,
     reference,
-    listing: listLines('Load by line', lines, work),
+    listing: listLines('Load by line', lines, work, lineNames),
   };
 }

@@ -24,12 +24,15 @@ const LINE_NAMES: Record<string, string> = {
 export type Lines = Record<string, number>;
 export const totalOf = (lines: Lines) => sumBy(Object.values(lines), Number);
 
-export const listLines = (title: string, lines: Lines, work: Worksheet) => ({
+export const listLines = (title: string, lines: Lines, work: Worksheet, names = LINE_NAMES) => ({
   title,
   lines: [
     ...Object.entries(lines)
       .filter(([, va]) => va > 0)
-      .map(([key, va]) => ({ label: LINE_NAMES[key] ?? key, value: work.show(va, 'va') })),
+      .map(([key, va]) => ({
+        label: names[key] ?? LINE_NAMES[key] ?? key,
+        value: work.show(va, 'va'),
+      })),
     { label: 'Total', value: work.show(totalOf(lines), 'va') },
   ],
 });
