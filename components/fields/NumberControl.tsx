@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import type { NumberField } from '@/types/field';
 import type { Unit } from '@/types/unit';
@@ -7,16 +7,15 @@ import { show } from '@/utils/format/quantity';
 import { UNITS } from '@/utils/format/units';
 import { Button } from '../ui/Button';
 import { Input } from '../ui/Input';
-import { layout, textRoom } from '../ui/theme';
+import { layout } from '../ui/theme';
 import type { ControlProps } from './controlProps';
+import { Keys } from './Keys';
 
 const FRACTIONS = ['1/8', '1/4', '3/8', '1/2', '5/8', '3/4', '7/8'];
 // The number pads have no space, slash or minus.
 const FULL_KEYPAD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'default';
 
 const styles = StyleSheet.create({
-  keys: { flexDirection: 'row', flexWrap: 'wrap', gap: 3 },
-  key: { flexGrow: 1, flexBasis: textRoom(40), paddingHorizontal: 0 },
   stepper: { gap: 4 },
   count: { textAlign: 'center', paddingHorizontal: 2 },
 });
@@ -26,11 +25,32 @@ function keypadFor({ whole, min = 0 }: NumberField, unit: Unit) {
   return UNITS[unit].symbol === 'in' || min < 0 ? FULL_KEYPAD : 'decimal-pad';
 }
 
+/** Changes the field from its number. It keeps its identity, so that typing redraws no keys. */
+function useRewrite(number: number, onChange: (value: unknown) => void) {
+  const latest = useRef({ number, onChange });
+  useEffect(() => {
+    latest.current = { number, onChange };
+  });
+  return useCallback(
+    (change: (number: number) => unknown) => latest.current.onChange(change(latest.current.number)),
+    [],
+  );
+}
+
 export function NumberControl(props: ControlProps<NumberField>) {
   const { field, value, unit, isOptional, isInvalid, testID, onChange } = props;
   const { label, whole, presets, min = 1, max = Infinity } = field;
   const [wasFocused, setWasFocused] = useState(false);
   const number = numberIn(value, unit);
+  const rewrite = useRewrite(number ?? 0, onChange);
+  const presetTexts = useMemo(() => presets?.map((preset) => show(preset, unit)), [presets, unit]);
+  const pressKey = useCallback(
+    (text: string) =>
+      rewrite((old) =>
+        presets ? numberIn(text, unit) : `${old >= 1 ? Math.floor(old) : ''} ${text}`.trim(),
+      ),
+    [rewrite, presets, unit],
+  );
   const input = (
     <Input
       aria-label={label}
@@ -49,7 +69,7 @@ export function NumberControl(props: ControlProps<NumberField>) {
 
   if (whole) {
     const step = (by: number) =>
-      onChange(Math.min(max, Math.max(min, Math.round(number ?? 0) + by)));
+      rewrite((old) => Math.min(max, Math.max(min, Math.round(old) + by)));
     return (
       <View style={[layout.row, styles.stepper]}>
         <Button look="key" label="−" aria-label={`Fewer: ${label}`} onPress={() => step(-1)} />
@@ -59,28 +79,12 @@ export function NumberControl(props: ControlProps<NumberField>) {
     );
   }
 
-  const wholeInches = Math.floor(Math.max(number ?? 0, 0)) || '';
-  const keys =
-    unit === 'inches' && (!isOptional || wasFocused)
-      ? FRACTIONS.map((text) => ({ text, result: `${wholeInches} ${text}`.trim() }))
-      : presets?.map((result) => ({ text: show(result, unit), result }));
+  const texts = unit === 'inches' && (!isOptional || wasFocused) ? FRACTIONS : presetTexts;
+  const chosen = presetTexts?.[presets?.indexOf(number ?? NaN) ?? -1];
   return (
     <>
       {input}
-      {keys && (
-        <View style={styles.keys}>
-          {keys.map(({ text, result }) => (
-            <Button
-              key={text}
-              label={text}
-              aria-label={`${label}: ${text}`}
-              look={result === number ? 'primary' : 'key'}
-              style={styles.key}
-              onPress={() => onChange(result)}
-            />
-          ))}
-        </View>
-      )}
+      {texts && <Keys label={label} texts={texts} chosen={chosen} onPress={pressKey} />}
     </>
   );
 }

@@ -42,7 +42,7 @@ export function RecordList<T extends Project>({ records, emptyText, renderRecord
       style={layout.scroller}
       initialNumToRender={7}
       maxToRenderPerBatch={5}
-      windowSize={7}
+      windowSize={5}
       contentContainerStyle={[layout.page, layout.column]}
       ListEmptyComponent={
         <Text color="muted">{status === 'loading' ? 'Opening…' : emptyText}</Text>

@@ -82,7 +82,11 @@ export const read = <K extends Key>(key: K) =>
     };
   });
 
-const byteLength = (text: string) => new TextEncoder().encode(text).length;
+/** Encodes only what is not ASCII: encoding all of a full store costs as much as writing it. */
+function byteLength(text: string) {
+  const wide = text.replace(/[ -~]+/g, '');
+  return text.length - wide.length + new TextEncoder().encode(wide).length;
+}
 
 function growsPastLimit(before: string, after: string) {
   const bytes = byteLength(after);
