@@ -158,3 +158,15 @@ test('a deep link has a way back, and the tabs never pile screens up', async ({ 
   await page.goBack();
   await expect(page.getByLabel('Search tools')).toBeVisible();
 });
+
+test('a bar carries the answer while the card is out of view, and leads to it', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 390, height: 500 });
+  await openAndFill(page, 'offset', { offsetIn: 6 });
+  const bar = page.getByTestId('answer-bar');
+  await expect(bar).toHaveText('12 in between marks, shrink 1 1/2 in');
+  await bar.click();
+  await expect(headline(page)).toBeInViewport();
+  await expect(bar).toHaveCount(0);
+});

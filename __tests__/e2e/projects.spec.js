@@ -215,3 +215,12 @@ test('damaged text is offered for sharing, and outlives the next save', async ({
   await expect.poll(() => clipboard(page)).toBe('[{"name":"Half');
   expect(await namesIn(page)).toEqual(['New']);
 });
+
+test('a record that breaks its screen leaves the rest working', async ({ page }) => {
+  await openProject(page, { name: 'Broken', inputs: { deviceAmps: { toString: 0 } } });
+  await tap(page, /^Broken/);
+  await expect(page.getByRole('heading', { name: 'Something went wrong' })).toBeVisible();
+  await tap(page, 'Back');
+  await tap(page, /^Kitchen feeder/);
+  await expect(headline(page)).toContainText('6 AWG copper');
+});

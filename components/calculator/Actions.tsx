@@ -6,15 +6,12 @@ import { share } from '@/hooks/useToast';
 import { withDefaults } from '@/utils/form/edit';
 import { summaryText } from '@/utils/summary';
 import { SaveSheet, type Unsaved } from '../projects/SaveSheet';
-import { Button } from '../ui/Button';
-import { Line } from '../ui/Card';
-import { layout, useIsWide } from '../ui/theme';
+import { ActionBar } from '../ui/ActionBar';
 
 export const Actions = memo(function Actions() {
   const { def, tool, draftKey, saved, read, reset, offerUndo } = useCalculator();
   const hasAnswer = useView(({ outcome }) => outcome.ok);
   const [saving, setSaving] = useState<Unsaved>();
-  const style = useIsWide() ? { minWidth: 128 } : { flexGrow: 1 };
 
   function shareAnswer() {
     const { outcome, edition, inputs } = read();
@@ -40,23 +37,19 @@ export const Actions = memo(function Actions() {
     router.setParams({ calc: calcId });
   }
 
+  function startOver() {
+    offerUndo(saved ? 'Back to what was saved' : 'Form reset');
+    reset();
+  }
+
   return (
-    <Line fill="surface" style={[layout.wrap, { justifyContent: 'flex-end' }]}>
-      <Button
-        label="Reset"
-        style={style}
-        onPress={() => {
-          offerUndo(saved ? 'Back to what was saved' : 'Form reset');
-          reset();
-        }}
-      />
-      <Button label="Share" style={style} disabled={!hasAnswer} onPress={shareAnswer} />
-      <Button
-        label="Save"
-        look="primary"
-        style={style}
-        disabled={!hasAnswer}
-        onPress={startSaving}
+    <>
+      <ActionBar
+        actions={[
+          { label: 'Reset', onPress: startOver },
+          { label: 'Share', disabled: !hasAnswer, onPress: shareAnswer },
+          { label: 'Save', disabled: !hasAnswer, onPress: startSaving },
+        ]}
       />
       {saving && (
         <SaveSheet
@@ -66,6 +59,6 @@ export const Actions = memo(function Actions() {
           onClose={() => setSaving(undefined)}
         />
       )}
-    </Line>
+    </>
   );
 });

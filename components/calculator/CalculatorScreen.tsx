@@ -1,12 +1,7 @@
-import { useCallback, useMemo, useRef, useState } from 'react';
-import {
-  Keyboard,
-  ScrollView,
-  type ScrollViewProps,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { useMemo } from 'react';
+import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
 import { CalculatorContext, openCalculator, type Opened } from '@/hooks/useCalculator';
+import { useFormScroller } from '@/hooks/useFormScroller';
 import { useIsKeypadUp } from '@/hooks/useKeypad';
 import { useSettings } from '@/hooks/useSettings';
 import { Form } from '../fields/Form';
@@ -18,26 +13,7 @@ import { CalculatorEdition, ModeSelector, Tips } from './extras';
 import { AnswerBar } from './Headline';
 import { ResultCard } from './ResultCard';
 
-/** How far down the card its answer ends. */
-const ANSWER_DEPTH = 76;
 const SIDE_BY_SIDE_WIDTH = 1100;
-
-/** Follows the card's scroller, setting state only when the answer enters or leaves the view. */
-function useAnswerInView() {
-  const measures = useRef({ top: 0, height: 0, cardTop: 0 });
-  const [isHidden, setHidden] = useState(false);
-  function measured(changes: Partial<typeof measures.current>) {
-    const { top, height, cardTop } = Object.assign(measures.current, changes);
-    const depth = cardTop + ANSWER_DEPTH - top;
-    setHidden(height > 0 && (depth > height || depth < ANSWER_DEPTH / 2));
-  }
-  const scrollProps: ScrollViewProps = {
-    scrollEventThrottle: 100,
-    onLayout: ({ nativeEvent }) => measured({ height: nativeEvent.layout.height }),
-    onScroll: ({ nativeEvent }) => measured({ top: nativeEvent.contentOffset.y }),
-  };
-  return { isHidden, scrollProps, measured, cardTop: () => measures.current.cardTop };
-}
 
 export function CalculatorScreen({
   def,
@@ -54,9 +30,7 @@ export function CalculatorScreen({
   const isWide = useIsWide();
   const isSideBySide = useWindowDimensions().width >= SIDE_BY_SIDE_WIDTH;
   const isKeypadUp = useIsKeypadUp();
-  const scroller = useRef<ScrollView>(null);
-  const toTop = useCallback(() => scroller.current?.scrollTo({ y: 0, animated: false }), []);
-  const answer = useAnswerInView();
+  const { isAnswerHidden, scrollProps, onFormLayout, toTop, toAnswer } = useFormScroller();
   const result = (
     <>
       <ResultCard />
@@ -73,18 +47,12 @@ export function CalculatorScreen({
       >
         <View style={{ flex: 1, flexDirection: 'row' }}>
           <ScrollView
-            ref={scroller}
             style={layout.scroller}
             contentContainerStyle={layout.page}
             keyboardShouldPersistTaps="handled"
-            {...answer.scrollProps}
+            {...scrollProps}
           >
-            <View
-              style={layout.stack}
-              onLayout={({ nativeEvent }) =>
-                answer.measured({ cardTop: nativeEvent.layout.height })
-              }
-            >
+            <View style={layout.stack} onLayout={onFormLayout}>
               <ModeSelector />
               <Form onTurnPage={toTop} />
               {tool.showsFractions && <BendDisplay />}
@@ -97,11 +65,11 @@ export function CalculatorScreen({
             </ScrollView>
           )}
         </View>
-        {(isKeypadUp || (answer.isHidden && !isSideBySide)) && (
+        {(isKeypadUp || (isAnswerHidden && !isSideBySide)) && (
           <AnswerBar
             onPress={() => {
               Keyboard.dismiss();
-              if (!isSideBySide) scroller.current?.scrollTo({ y: answer.cardTop() });
+              if (!isSideBySide) toAnswer();
             }}
           />
         )}

@@ -8,10 +8,9 @@ import { plural } from '@/utils/format/words';
 import { deleteCalc, deleteProject, renameCalc, renameProject } from '@/utils/storage/projects';
 import { type Filed, newestFirst } from '@/utils/storage/records';
 import { projectText } from '@/utils/summary';
-import { Button } from '../ui/Button';
-import { Line } from '../ui/Card';
+import { ActionBar } from '../ui/ActionBar';
 import { goBack, Message, Screen } from '../ui/Screen';
-import { layout, useIsWide } from '../ui/theme';
+import { layout } from '../ui/theme';
 import { type CalcAction, CalcCard } from './CalcCard';
 import { DeleteDialog, RenameDialog } from './dialogs';
 import { RecordList } from './RecordList';
@@ -28,27 +27,23 @@ function CalcDialog({ kind, calc: { id, name }, onClose }: CalcAction & { onClos
 function ProjectActions({ id, name, calcs }: Filed) {
   const [dialog, setDialog] = useState<'rename' | 'delete'>();
   const common = { noun: 'project' as const, onClose: () => setDialog(undefined) };
-  const style = useIsWide() ? { minWidth: 128 } : { flexGrow: 1 };
+  const shareAll = () => share(projectText(name, calcs, useSettings.getState()));
   return (
-    <Line fill="surface" style={[layout.wrap, { justifyContent: 'flex-end' }]}>
-      <Button
-        label="Delete"
-        aria-label="Delete this project"
-        style={style}
-        onPress={() => setDialog('delete')}
-      />
-      <Button
-        label="Rename"
-        aria-label="Rename this project"
-        style={style}
-        onPress={() => setDialog('rename')}
-      />
-      <Button
-        look="primary"
-        label="Share all"
-        style={style}
-        disabled={calcs.length === 0}
-        onPress={() => share(projectText(name, calcs, useSettings.getState()))}
+    <>
+      <ActionBar
+        actions={[
+          {
+            label: 'Delete',
+            'aria-label': 'Delete this project',
+            onPress: () => setDialog('delete'),
+          },
+          {
+            label: 'Rename',
+            'aria-label': 'Rename this project',
+            onPress: () => setDialog('rename'),
+          },
+          { label: 'Share all', disabled: calcs.length === 0, onPress: shareAll },
+        ]}
       />
       {dialog === 'rename' && (
         <RenameDialog {...common} name={name} rename={(next) => renameProject(id, next)} />
@@ -64,7 +59,7 @@ function ProjectActions({ id, name, calcs }: Filed) {
           remove={() => deleteProject(id).then(() => goBack('/projects'))}
         />
       )}
-    </Line>
+    </>
   );
 }
 

@@ -86,7 +86,6 @@ export const COMMON_SECTIONS = {
   optionalHeatCool: '220.82(C)',
   multifamilyConditions: '220.84(A)',
   multifamilyCooking: '220.84(A)(2), Exception',
-  multifamilyHouse: '220.84(B)',
   multifamilyConnected: '220.84(C)',
   dwellingMinimumService: '230.79(C)',
   otherMinimumService: '230.79(D)',
