@@ -18,7 +18,7 @@ test('check 1: a fresh install has no projects', async ({ page }) => {
 });
 
 test('a parallel service with a water pipe and a rod', async ({ page }, info) => {
-  for (const name of [/^Grounding electrode/, /^Wire size/, /^500 kcmil/]) await tap(page, name);
+  for (const name of [/^Grounding electrode/, /^Wire size:/, /^500 kcmil/]) await tap(page, name);
   await expect(headline(page)).toContainText('1/0 AWG copper');
   for (const name of [/^More: Wires/, /^More: Wires/, '+ Water pipe', '+ Rod'])
     await tap(page, name);
