@@ -63,16 +63,20 @@ export const Headline = memo(function Headline() {
   );
 });
 
-/** Carries the headline while the card is out of view. */
-export function AnswerBar({ onPress }: { onPress: () => void }) {
+function BarLine() {
   const { fill, ink, headline, answer } = useView(lookOf);
   return (
-    <Tap testID="answer-bar" onPress={onPress}>
-      <Line fill={fill} style={styles.bar}>
-        <Text variant="strong" color={ink}>
-          {headline.length > LONGEST_IN_BAR ? answer : headline}
-        </Text>
-      </Line>
-    </Tap>
+    <Line fill={fill} style={styles.bar}>
+      <Text variant="strong" color={ink}>
+        {headline.length > LONGEST_IN_BAR ? answer : headline}
+      </Text>
+    </Line>
   );
 }
+
+/** Carries the headline while the card is out of view. */
+export const AnswerBar = ({ onPress }: { onPress: () => void }) => (
+  <Tap testID="answer-bar" onPress={onPress}>
+    <BarLine />
+  </Tap>
+);

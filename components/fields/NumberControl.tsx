@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { memo, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import type { NumberField } from '@/types/field';
 import type { Unit } from '@/types/unit';
@@ -37,9 +37,23 @@ function useRewrite(number: number, onChange: (value: unknown) => void) {
   );
 }
 
+type StepProps = { field: NumberField; by: 1 | -1; rewrite: ReturnType<typeof useRewrite> };
+
+const StepKey = memo(function StepKey({ field, by, rewrite }: StepProps) {
+  const { label, min = 1, max = Infinity } = field;
+  return (
+    <Button
+      look="key"
+      label={by > 0 ? '+' : '−'}
+      aria-label={`${by > 0 ? 'More' : 'Fewer'}: ${label}`}
+      onPress={() => rewrite((old) => Math.min(max, Math.max(min, Math.round(old) + by)))}
+    />
+  );
+});
+
 export function NumberControl(props: ControlProps<NumberField>) {
   const { field, value, unit, isOptional, isInvalid, testID, onChange } = props;
-  const { label, whole, presets, min = 1, max = Infinity } = field;
+  const { label, whole, presets } = field;
   const [wasFocused, setWasFocused] = useState(false);
   const number = numberIn(value, unit);
   const rewrite = useRewrite(number ?? 0, onChange);
@@ -67,17 +81,14 @@ export function NumberControl(props: ControlProps<NumberField>) {
     />
   );
 
-  if (whole) {
-    const step = (by: number) =>
-      rewrite((old) => Math.min(max, Math.max(min, Math.round(old) + by)));
+  if (whole)
     return (
       <View style={[layout.row, styles.stepper]}>
-        <Button look="key" label="−" aria-label={`Fewer: ${label}`} onPress={() => step(-1)} />
+        <StepKey field={field} by={-1} rewrite={rewrite} />
         <View style={layout.fill}>{input}</View>
-        <Button look="key" label="+" aria-label={`More: ${label}`} onPress={() => step(1)} />
+        <StepKey field={field} by={1} rewrite={rewrite} />
       </View>
     );
-  }
 
   const texts = unit === 'inches' && (!isOptional || wasFocused) ? FRACTIONS : presetTexts;
   const chosen = presetTexts?.[presets?.indexOf(number ?? NaN) ?? -1];

@@ -45,12 +45,39 @@ export function RowFields({ index, ...list }: ListProps & { index: number }) {
   );
 }
 
+type ButtonProps = ListProps & { index: number; title: string; isOpen: boolean };
+
+const RowButtons = memo(function RowButtons({ index, title, isOpen, ...list }: ButtonProps) {
+  const { read, set, setRowOpen, offerUndo } = useCalculator();
+  const listPath = list.prefix + list.name;
+  function remove() {
+    offerUndo(`Removed ${title}`);
+    set(listPath, withoutRow(list.field, rowsAt(read(), list), index));
+  }
+  return (
+    <>
+      {list.field.summaryOf && (
+        <Button
+          look="link"
+          label={isOpen ? 'Done' : 'Edit'}
+          aria-label={`${isOpen ? 'Done with' : 'Edit'} ${title}`}
+          aria-expanded={isOpen}
+          onPress={() => setRowOpen(`${listPath}.${index}`, !isOpen)}
+        />
+      )}
+      <Tap aria-label={`Remove ${title}`} style={layout.target} onPress={remove}>
+        <Text variant="title" color="muted">
+          ×
+        </Text>
+      </Tap>
+    </>
+  );
+});
+
 /** One row of a list, in a card. One with a summary folds down to it. */
 export const Row = memo(function Row({ index, ...list }: ListProps & { index: number }) {
   const { field, page } = list;
-  const { read, set, setRowOpen, offerUndo } = useCalculator();
-  const listPath = list.prefix + list.name;
-  const path = `${listPath}.${index}`;
+  const path = `${list.prefix}${list.name}.${index}`;
   const earlierNames = useEarlierNames(list, index);
   const isWithin = (other: string) => `${other}.`.startsWith(`${path}.`);
   const { row, name, isOpen } = useView((view) => {
@@ -66,11 +93,6 @@ export const Row = memo(function Row({ index, ...list }: ListProps & { index: nu
   });
   if (!row || (page && (field.pageOf?.(row) ?? page) !== page)) return null;
   const summary = field.summaryOf?.(row, earlierNames);
-
-  function remove() {
-    offerUndo(`Removed ${name}`);
-    set(listPath, withoutRow(field, rowsAt(read(), list), index));
-  }
   return (
     <Card>
       <View style={[layout.row, styles.header]}>
@@ -78,20 +100,7 @@ export const Row = memo(function Row({ index, ...list }: ListProps & { index: nu
           <Text variant="strong">{name}</Text>
           {!!summary && <Text variant="small">{summary}</Text>}
         </View>
-        {field.summaryOf && (
-          <Button
-            look="link"
-            label={isOpen ? 'Done' : 'Edit'}
-            aria-label={`${isOpen ? 'Done with' : 'Edit'} ${name}`}
-            aria-expanded={isOpen}
-            onPress={() => setRowOpen(path, !isOpen)}
-          />
-        )}
-        <Tap aria-label={`Remove ${name}`} style={layout.target} onPress={remove}>
-          <Text variant="title" color="muted">
-            ×
-          </Text>
-        </Tap>
+        <RowButtons {...list} index={index} title={name} isOpen={isOpen} />
       </View>
       {isOpen && (
         <View style={styles.body}>

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import { type Color, font, useColors } from './theme';
 
@@ -10,7 +11,7 @@ const styles = StyleSheet.create({
   small: { fontSize: font(13) },
 });
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   color,
   style,
@@ -18,4 +19,4 @@ export function Text({
 }: TextProps & { variant?: keyof typeof styles; color?: Color }) {
   const ink = useColors()[color ?? (variant === 'small' ? 'muted' : 'ink')];
   return <NativeText style={[styles[variant], { color: ink }, style]} {...props} />;
-}
+});
