@@ -5,8 +5,8 @@ import { revealFocusedField } from './useKeypad';
 /** How far down the result card its answer ends. */
 const ANSWER_DEPTH = 76;
 
-/** Follows a form with its result below, setting state only when the answer enters or leaves the view. */
-export function useFormScroller() {
+/** Follows a scroller that holds a form, the result or both, setting state only when the answer enters or leaves the view. */
+export function useFormScroller({ hasFields = true } = {}) {
   const scroller = useRef<ScrollView>(null);
   const measures = useRef({ top: 0, height: 0, formHeight: 0 });
   const [isAnswerHidden, setAnswerHidden] = useState(false);
@@ -25,7 +25,7 @@ export function useFormScroller() {
           measured({ top: nativeEvent.contentOffset.y }),
         onLayout({ nativeEvent }: LayoutChangeEvent) {
           measured({ height: nativeEvent.layout.height });
-          revealFocusedField(scroller.current, measures.current.top);
+          if (hasFields) revealFocusedField(scroller.current, measures.current.top);
         },
       },
       onFormLayout: ({ nativeEvent }: LayoutChangeEvent) =>
@@ -33,6 +33,6 @@ export function useFormScroller() {
       toTop: () => scroller.current?.scrollTo({ y: 0, animated: false }),
       toAnswer: () => scroller.current?.scrollTo({ y: measures.current.formHeight }),
     };
-  }, []);
+  }, [hasFields]);
   return { isAnswerHidden, ...handlers };
 }

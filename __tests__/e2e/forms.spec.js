@@ -170,3 +170,12 @@ test('a bar carries the answer while the card is out of view, and leads to it', 
   await expect(headline(page)).toBeInViewport();
   await expect(bar).toHaveCount(0);
 });
+
+test('the bar counts the warnings that are out of view, beside the form too', async ({ page }) => {
+  await page.setViewportSize({ width: 1280, height: 500 });
+  await openAndFill(page, 'ampacity', { size: '6' });
+  await card(page)
+    .getByText(/, 2014$/)
+    .scrollIntoViewIfNeeded();
+  await expect(page.getByTestId('answer-bar')).toHaveText('65 A⚠ 1');
+});

@@ -30,7 +30,9 @@ export function CalculatorScreen({
   const isWide = useIsWide();
   const isSideBySide = useWindowDimensions().width >= SIDE_BY_SIDE_WIDTH;
   const isKeypadUp = useIsKeypadUp();
-  const { isAnswerHidden, scrollProps, onFormLayout, toTop, toAnswer } = useFormScroller();
+  const form = useFormScroller();
+  const beside = useFormScroller({ hasFields: false });
+  const { isAnswerHidden, toAnswer } = isSideBySide ? beside : form;
   const result = (
     <>
       <ResultCard />
@@ -50,26 +52,31 @@ export function CalculatorScreen({
             style={layout.scroller}
             contentContainerStyle={layout.page}
             keyboardShouldPersistTaps="handled"
-            {...scrollProps}
+            {...form.scrollProps}
           >
-            <View style={layout.stack} onLayout={onFormLayout}>
+            <View style={layout.stack} onLayout={form.onFormLayout}>
               <ModeSelector />
-              <Form onTurnPage={toTop} />
+              <Form onTurnPage={form.toTop} />
               {tool.showsFractions && <BendDisplay />}
             </View>
             {!isSideBySide && result}
           </ScrollView>
           {isSideBySide && (
-            <ScrollView tabIndex={0} style={layout.scroller} contentContainerStyle={layout.page}>
+            <ScrollView
+              tabIndex={0}
+              {...beside.scrollProps}
+              style={layout.scroller}
+              contentContainerStyle={layout.page}
+            >
               {result}
             </ScrollView>
           )}
         </View>
-        {(isKeypadUp || (isAnswerHidden && !isSideBySide)) && (
+        {(isKeypadUp || isAnswerHidden) && (
           <AnswerBar
             onPress={() => {
               Keyboard.dismiss();
-              if (!isSideBySide) toAnswer();
+              toAnswer();
             }}
           />
         )}

@@ -6,6 +6,7 @@ import { capitalize } from '@/utils/format/words';
 import { Tap } from '../ui/Button';
 import { Line } from '../ui/Card';
 import { Text } from '../ui/Text';
+import { layout } from '../ui/theme';
 
 const NO_ANSWER = 'Enter valid inputs';
 const FILLS = { caution: 'cautionFill', fails: 'failFill' } as const;
@@ -15,7 +16,7 @@ const LONGEST_IN_BAR = 80;
 
 const styles = StyleSheet.create({
   head: { paddingVertical: 12, gap: 4 },
-  bar: { minHeight: 48, justifyContent: 'center' },
+  bar: { minHeight: 48 },
 });
 
 const lookOf = ({ outcome }: DraftView) =>
@@ -65,11 +66,15 @@ export const Headline = memo(function Headline() {
 
 function BarLine() {
   const { fill, ink, headline, answer } = useView(lookOf);
+  const warnings = useView(({ outcome }) =>
+    outcome.ok ? outcome.notes.filter(({ level }) => level === 'warning').length : 0,
+  );
   return (
-    <Line fill={fill} style={styles.bar}>
-      <Text variant="strong" color={ink}>
+    <Line fill={fill} style={[layout.row, styles.bar]}>
+      <Text variant="strong" color={ink} style={layout.fill}>
         {headline.length > LONGEST_IN_BAR ? answer : headline}
       </Text>
+      {warnings > 0 && <Text variant="label" color={ink}>{`⚠ ${warnings}`}</Text>}
     </Line>
   );
 }
