@@ -88,6 +88,7 @@ async function fillGroup(page, fields, inputs, prefix) {
 async function fillIn(page, toolId, inputs) {
   await expect(headline(page)).toBeVisible();
   await fillGroup(page, findTool(toolId).fields, inputs, '');
+  await expect(page.locator('[aria-busy=true]')).toHaveCount(0);
 }
 
 async function openAndFill(page, toolId, inputs) {

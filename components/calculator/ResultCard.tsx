@@ -1,4 +1,5 @@
 import { memo, useMemo } from 'react';
+import { View } from 'react-native';
 import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { useCalculator, useView } from '@/hooks/useCalculator';
 import { differsFrom } from '@/hooks/useDrafts';
@@ -47,7 +48,11 @@ function DeferredWork() {
     ownEdition: draft.edition,
   }));
   const shown = useAfterPaint(current);
-  return current.outcome.ok && shown?.outcome.ok && <Work {...shown} outcome={shown.outcome} />;
+  return (
+    <View testID="result-work" aria-busy={shown !== current}>
+      {current.outcome.ok && shown?.outcome.ok && <Work {...shown} outcome={shown.outcome} />}
+    </View>
+  );
 }
 
 export const ResultCard = memo(function ResultCard() {

@@ -34,7 +34,11 @@ const EntryLine = memo(function EntryLine({ title, subtitle, facts, face }: Entr
             {facts.map(([label, value]) => (
               <View
                 key={label}
-                style={{ flexGrow: 1, flexBasis: textRoom(FACTS_WIDTH / facts.length) }}
+                style={{
+                  flexGrow: 1,
+                  flexShrink: 1,
+                  flexBasis: textRoom(FACTS_WIDTH / facts.length),
+                }}
               >
                 <Text variant="small">{label}</Text>
                 <Text>{value}</Text>
