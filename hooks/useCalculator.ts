@@ -6,7 +6,7 @@ import type { SavedCalc } from '@/types/saved';
 import { certain } from '@/utils/arithmetic';
 import { calculate } from '@/utils/calculate';
 import { type Edition, isEdition } from '@/utils/code/editions/years';
-import { seededFrom, setAt, valueAt } from '@/utils/form/edit';
+import { isWithin, seededFrom, setAt, valueAt } from '@/utils/form/edit';
 import { isInputs, resolve, type Resolved } from '@/utils/form/resolve';
 import type { Settings } from '@/utils/storage/settings';
 import type { ToolDef } from '@/utils/tools/catalog';
@@ -18,7 +18,6 @@ import { showToast } from './useToast';
 export type Opened = { def: ToolDef; tool: Tool; draftKey: string; saved?: SavedCalc };
 
 const NO_ERRORS: Errors = {};
-const outside = (path: string) => (other: string) => !`${other}.`.startsWith(`${path}.`);
 
 function viewOf(draft: Draft, { def, tool }: Opened, settings: Settings) {
   const inputs = tool.adopt?.(draft.inputs) ?? draft.inputs;
@@ -66,7 +65,8 @@ export function openCalculator(opened: Opened, settings: Settings) {
     return last;
   }
   const amend = (changes: Partial<Draft>) => setDraft(draftKey, { ...read().draft, ...changes });
-  const touchedOutside = (path: string) => read().draft.touched.filter(outside(path));
+  const touchedOutside = (path: string) =>
+    read().draft.touched.filter((other) => !isWithin(other, path));
 
   return {
     ...opened,

@@ -2,6 +2,7 @@ import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useView } from '@/hooks/useCalculator';
 import type { Field as AnyField, Fields, Option } from '@/types/field';
+import { isWithin } from '@/utils/form/edit';
 import { isOnPage } from '@/utils/form/pages';
 import { defaultOf, isBlank } from '@/utils/form/resolve';
 import { Fold } from '../ui/Fold';
@@ -61,9 +62,7 @@ export const FieldGroup = memo(function FieldGroup({
         )
         .map(([, field]) => field.label)
         .join(', '),
-      hasError: more.some(([name]) =>
-        paths.some((path) => `${path}.`.startsWith(`${prefix}${name}.`)),
-      ),
+      hasError: more.some(([name]) => paths.some((path) => isWithin(path, prefix + name))),
     };
   });
   // An error opens the fold, which then stays open while the user mends it.

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useCalculator, useView, type View as DraftView } from '@/hooks/useCalculator';
 import type { Fields, Option, RowsField } from '@/types/field';
 import { rowName } from '@/utils/form/describe';
-import { withoutRow } from '@/utils/form/edit';
+import { isWithin, withoutRow } from '@/utils/form/edit';
 import { rowsShown } from '@/utils/form/resolve';
 import { Button, Tap } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -79,7 +79,7 @@ export const Row = memo(function Row({ index, ...list }: ListProps & { index: nu
   const { field, page } = list;
   const path = `${list.prefix}${list.name}.${index}`;
   const earlierNames = useEarlierNames(list, index);
-  const isWithin = (other: string) => `${other}.`.startsWith(`${path}.`);
+  const isInRow = (other: string) => isWithin(other, path);
   const { row, name, isOpen } = useView((view) => {
     const rows = rowsAt(view, list);
     return {
@@ -87,8 +87,8 @@ export const Row = memo(function Row({ index, ...list }: ListProps & { index: nu
       name: rowName(field, rows, index),
       isOpen:
         !field.summaryOf ||
-        view.draft.touched.some(isWithin) ||
-        Object.keys(view.errors).some(isWithin),
+        view.draft.touched.some(isInRow) ||
+        Object.keys(view.errors).some(isInRow),
     };
   });
   if (!row || (page && (field.pageOf?.(row) ?? page) !== page)) return null;

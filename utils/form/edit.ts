@@ -51,6 +51,9 @@ export const valueAt = (inputs: Inputs, path: string[]) =>
     inputs,
   );
 
+/** Whether `path` is `parent` or lies under it: "loads.1.kind" is within "loads.1", and "loads.10" is not. */
+export const isWithin = (path: string, parent: string) => `${path}.`.startsWith(`${parent}.`);
+
 /** What a new form takes from the settings. They become inputs, so no later setting changes a result. */
 export const seededFrom = (settings: Inputs, fields: Fields): Inputs =>
   Object.fromEntries(
