@@ -44,6 +44,34 @@ test('a key re-renders its own field and no other', async () => {
   expect(Control.mock.calls.map(([{ testID }]) => testID)).toEqual(['field-loadAmps']);
 });
 
+test('so does a key among 50 open load rows', async () => {
+  const loads = Array(50).fill({ kind: 'cooking', ratingVa: '3000' });
+  const touched = loads.map((_, index) => `loads.${index}`);
+  useDrafts.setState({ dwelling: { inputs: { areaFt2: '2400', loads }, touched } });
+  open('/tool/dwelling-standard');
+  await tap('Cooking');
+  await type('loads.49.ratingVa', '400');
+  expect(screen.getAllByTestId(/ratingVa$/)).toHaveLength(50);
+  Control.mockClear();
+  await type('loads.49.ratingVa', '4000');
+  expect(Control.mock.calls.map(([{ testID }]) => testID)).toEqual(['field-loads.49.ratingVa']);
+}, 60_000);
+
+test('a fraction key keeps the whole inches, and a preset key replaces the number', async () => {
+  open('/tool/offset');
+  for (const [typed, keyed] of [
+    ['', '1/2'],
+    ['0.25', '1/2'],
+    ['3 1/8', '3 1/2'],
+  ]) {
+    await type('offsetIn', typed);
+    fireEvent.press(screen.getByLabelText('Offset height: 1/2'));
+    expect(screen.getByTestId('field-offsetIn').props.value).toBe(keyed);
+  }
+  await tap('22.5°');
+  expect(screen.getByLabelText('Bend angle').props.value).toBe('22.5');
+});
+
 test('the system’s back button closes a sheet', async () => {
   open('/tool/ampacity');
   fireEvent.press(await screen.findByTestId('field-size'));

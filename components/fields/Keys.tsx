@@ -3,7 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../ui/Button';
 import { textRoom } from '../ui/theme';
 
-type Props = { label: string; texts: string[]; chosen?: string; onPress: (text: string) => void };
+/** `change` gives the field's new value from its number. */
+export type Key = { text: string; change: (number: number) => unknown };
+
+type Props = { label: string; keys: Key[]; chosen?: Key; rewrite: (change: Key['change']) => void };
 
 const styles = StyleSheet.create({
   keys: { flexDirection: 'row', flexWrap: 'wrap', gap: 3 },
@@ -11,17 +14,17 @@ const styles = StyleSheet.create({
 });
 
 /** A row of keys under the field named `label`. */
-export const Keys = memo(function Keys({ label, texts, chosen, onPress }: Props) {
+export const Keys = memo(function Keys({ label, keys, chosen, rewrite }: Props) {
   return (
     <View style={styles.keys}>
-      {texts.map((text) => (
+      {keys.map((key) => (
         <Button
-          key={text}
-          label={text}
-          aria-label={`${label}: ${text}`}
-          look={text === chosen ? 'primary' : 'key'}
+          key={key.text}
+          label={key.text}
+          aria-label={`${label}: ${key.text}`}
+          look={key === chosen ? 'primary' : 'key'}
           style={styles.key}
-          onPress={() => onPress(text)}
+          onPress={() => rewrite(key.change)}
         />
       ))}
     </View>

@@ -9,9 +9,12 @@ import { Button } from '../ui/Button';
 import { Input } from '../ui/Input';
 import { layout } from '../ui/theme';
 import type { ControlProps } from './controlProps';
-import { Keys } from './Keys';
+import { type Key, Keys } from './Keys';
 
-const FRACTIONS = ['1/8', '1/4', '3/8', '1/2', '5/8', '3/4', '7/8'];
+const FRACTION_KEYS = ['1/8', '1/4', '3/8', '1/2', '5/8', '3/4', '7/8'].map((text): Key => ({
+  text,
+  change: (old) => (old >= 1 ? `${Math.floor(old)} ${text}` : text),
+}));
 // The number pads have no space, slash or minus.
 const FULL_KEYPAD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'default';
 
@@ -32,7 +35,7 @@ function useRewrite(number: number, onChange: (value: unknown) => void) {
     latest.current = { number, onChange };
   });
   return useCallback(
-    (change: (number: number) => unknown) => latest.current.onChange(change(latest.current.number)),
+    (change: Key['change']) => latest.current.onChange(change(latest.current.number)),
     [],
   );
 }
@@ -57,13 +60,9 @@ export function NumberControl(props: ControlProps<NumberField>) {
   const [wasFocused, setWasFocused] = useState(false);
   const number = numberIn(value, unit);
   const rewrite = useRewrite(number ?? 0, onChange);
-  const presetTexts = useMemo(() => presets?.map((preset) => show(preset, unit)), [presets, unit]);
-  const pressKey = useCallback(
-    (text: string) =>
-      rewrite((old) =>
-        presets ? numberIn(text, unit) : `${old >= 1 ? Math.floor(old) : ''} ${text}`.trim(),
-      ),
-    [rewrite, presets, unit],
+  const presetKeys = useMemo(
+    () => presets?.map((preset) => ({ text: show(preset, unit), change: () => preset })),
+    [presets, unit],
   );
   const input = (
     <Input
@@ -90,12 +89,12 @@ export function NumberControl(props: ControlProps<NumberField>) {
       </View>
     );
 
-  const texts = unit === 'inches' && (!isOptional || wasFocused) ? FRACTIONS : presetTexts;
-  const chosen = presetTexts?.[presets?.indexOf(number ?? NaN) ?? -1];
+  const keys = unit === 'inches' && (!isOptional || wasFocused) ? FRACTION_KEYS : presetKeys;
+  const chosen = presetKeys?.find(({ change }) => change() === number);
   return (
     <>
       {input}
-      {texts && <Keys label={label} texts={texts} chosen={chosen} onPress={pressKey} />}
+      {keys && <Keys label={label} keys={keys} chosen={chosen} rewrite={rewrite} />}
     </>
   );
 }

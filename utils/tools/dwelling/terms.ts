@@ -24,13 +24,18 @@ const LINE_NAMES: Record<string, string> = {
 export type Lines = Record<string, number>;
 export const totalOf = (lines: Lines) => sumBy(Object.values(lines), Number);
 
-export const listLines = (title: string, lines: Lines, work: Worksheet, names = LINE_NAMES) => ({
+export const listLines = (
+  title: string,
+  lines: Lines,
+  work: Worksheet,
+  names?: Record<string, string>,
+) => ({
   title,
   lines: [
     ...Object.entries(lines)
       .filter(([, va]) => va > 0)
       .map(([key, va]) => ({
-        label: names[key] ?? LINE_NAMES[key] ?? key,
+        label: names?.[key] ?? LINE_NAMES[key] ?? key,
         value: work.show(va, 'va'),
       })),
     { label: 'Total', value: work.show(totalOf(lines), 'va') },
