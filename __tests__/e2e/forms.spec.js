@@ -171,6 +171,23 @@ test('a bar carries the answer while the card is out of view, and leads to it', 
   await expect(bar).toHaveCount(0);
 });
 
+for (const textSize of ['100%', '200%'])
+  test(`nothing moves when the bar leaves at the end of a form, with text at ${textSize}`, async ({
+    page,
+  }) => {
+    await page.setViewportSize({ width: 390, height: 700 });
+    await page.goto('/tool/multifamily-optional');
+    await page.addStyleTag({ content: `html { font-size: ${textSize} }` });
+    const bar = page.getByTestId('answer-bar');
+    await bar.click({ trial: true });
+    const before = await card(page).evaluate((element) => {
+      element.scrollIntoView();
+      return element.getBoundingClientRect().y;
+    });
+    await expect(bar).toHaveCount(0);
+    expect((await card(page).boundingBox()).y).toBeCloseTo(before, 0);
+  });
+
 test('the bar counts the warnings that are out of view, beside the form too', async ({ page }) => {
   await page.setViewportSize({ width: 1280, height: 500 });
   await openAndFill(page, 'ampacity', { size: '6' });

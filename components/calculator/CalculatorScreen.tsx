@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
 import { CalculatorContext, openCalculator, type Opened } from '@/hooks/useCalculator';
 import { useFormScroller } from '@/hooks/useFormScroller';
@@ -33,6 +33,10 @@ export function CalculatorScreen({
   const form = useFormScroller();
   const beside = useFormScroller({ hasFields: false });
   const { isAnswerHidden, toAnswer } = isSideBySide ? beside : form;
+  const hasBar = isKeypadUp || isAnswerHidden;
+  const [barHeight, setBarHeight] = useState(0);
+  // The page takes up the room that the bar leaves, or one scrolled to its end would jump under a finger.
+  const page = [layout.page, !hasBar && { paddingBottom: layout.page.padding + barHeight }];
   const result = (
     <>
       <ResultCard />
@@ -50,7 +54,7 @@ export function CalculatorScreen({
         <View style={{ flex: 1, flexDirection: 'row' }}>
           <ScrollView
             style={layout.scroller}
-            contentContainerStyle={layout.page}
+            contentContainerStyle={page}
             keyboardShouldPersistTaps="handled"
             {...form.scrollProps}
           >
@@ -66,14 +70,15 @@ export function CalculatorScreen({
               tabIndex={0}
               {...beside.scrollProps}
               style={layout.scroller}
-              contentContainerStyle={layout.page}
+              contentContainerStyle={page}
             >
               {result}
             </ScrollView>
           )}
         </View>
-        {(isKeypadUp || isAnswerHidden) && (
+        {hasBar && (
           <AnswerBar
+            onLayout={({ nativeEvent }) => setBarHeight(nativeEvent.layout.height)}
             onPress={() => {
               Keyboard.dismiss();
               toAnswer();

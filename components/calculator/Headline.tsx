@@ -3,7 +3,7 @@ import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { useCalculator, useView, type View as DraftView } from '@/hooks/useCalculator';
 import { labelAt } from '@/utils/form/describe';
 import { capitalize } from '@/utils/format/words';
-import { Tap } from '../ui/Button';
+import { Tap, type TapProps } from '../ui/Button';
 import { Line } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { layout } from '../ui/theme';
@@ -80,8 +80,8 @@ function BarLine() {
 }
 
 /** Carries the headline while the card is out of view. */
-export const AnswerBar = ({ onPress }: { onPress: () => void }) => (
-  <Tap testID="answer-bar" onPress={onPress}>
+export const AnswerBar = (props: Pick<TapProps, 'onPress' | 'onLayout'>) => (
+  <Tap testID="answer-bar" {...props}>
     <BarLine />
   </Tap>
 );
